@@ -14,7 +14,7 @@ for (const [reading, written, plain] of [
   ['Ou1 zhou1', 'Ōuzhōu', 'ouzhou'],
   ['Xi1 an1', "Xī'ān", 'xian'],
   ['nu:3', 'nǚ', 'nu'],
-  ['lve4', 'lüè', 'lue'],
+  ['lu:e4', 'lüè', 'lue'],
   ['yi1 xia4 r5', 'yīxiàr', 'yixiar'],
   ['ma1 ma5', 'māma', 'mama'],
   ['liu2 shui3', 'liúshuǐ', 'liushui'],
