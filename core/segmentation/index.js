@@ -1,0 +1,2 @@
+export {createSegmenter, groupBySpelling, segment} from './segment.js';
+export {hasHanzi, spellingsIn} from './text.js';
