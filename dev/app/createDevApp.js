@@ -1,0 +1,4 @@
+import {createApp} from '../../App.js';
+
+export const createDevApp = ({platform, apiUrl}) =>
+  createApp({platform, apiUrl});

@@ -1,0 +1,41 @@
+import {useNavigation} from '@react-navigation/native';
+import {StyleSheet, View} from 'react-native';
+import {size} from '../theme/index.js';
+import {BeanMark} from './BeanMark.js';
+import {Heading} from './Heading.js';
+import {IconButton} from './IconButton.js';
+import {Row} from './Row.js';
+
+/** The top of a tab. Children go on the right. */
+export const TabHeader = ({title, twin, children}) => (
+  <Row style={styles.header}>
+    <BeanMark size={30} />
+    <Heading variant="title" title={title} twin={twin} style={styles.middle} />
+    {children}
+  </Row>
+);
+
+/** The top of a pushed screen. Children go on the right. */
+export const BackHeader = ({title, twin, close = false, onBack, children}) => {
+  const navigation = useNavigation();
+  return (
+    <Row style={styles.header}>
+      <IconButton
+        icon={close ? 'close' : 'chevron-back'}
+        label={close ? 'Close' : 'Back'}
+        onPress={onBack ?? (() => navigation.goBack())}
+      />
+      <View style={styles.middle}>
+        {title ? (
+          <Heading variant="heading" title={title} twin={twin} lines={1} />
+        ) : null}
+      </View>
+      {children}
+    </Row>
+  );
+};
+
+const styles = StyleSheet.create({
+  header: {minHeight: 68, paddingHorizontal: size.gutter, paddingVertical: 12},
+  middle: {flex: 1},
+});

@@ -1,0 +1,62 @@
+import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
+import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {makeStyles, radius, size, useColors} from '../theme/index.js';
+
+/** Room for the home bar, unless the tab bar already gives it. */
+export const useBottomInset = () => {
+  const {bottom} = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+};
+
+/** A page that stays clear of the status bar and the keyboard. */
+export const Screen = ({fill = 'page', children}) => (
+  <KeyboardAvoidingView
+    behavior="padding"
+    style={[
+      useStyles().screen,
+      {backgroundColor: useColors()[fill], paddingTop: useSafeAreaInsets().top},
+    ]}>
+    {children}
+  </KeyboardAvoidingView>
+);
+
+/** The white sheet that fills the rest of a page. */
+export const Sheet = ({style, children}) => (
+  <View style={[useStyles().sheet, style]}>{children}</View>
+);
+
+/** Scrolling content with gutters. */
+export const ScrollBody = ({style, ...props}) => (
+  <ScrollView
+    keyboardShouldPersistTaps="handled"
+    contentContainerStyle={[
+      useStyles().body,
+      {paddingBottom: size.gutter + useBottomInset()},
+      style,
+    ]}
+    {...props}
+  />
+);
+
+/** The main actions, pinned under the scrolling content. */
+export const Footer = ({style, children}) => (
+  <View
+    style={[useStyles().footer, {paddingBottom: 16 + useBottomInset()}, style]}>
+    {children}
+  </View>
+);
+
+const useStyles = makeStyles(colors => ({
+  screen: {flex: 1},
+  sheet: {
+    flex: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+  body: {flexGrow: 1, padding: size.gutter, gap: size.gap},
+  footer: {paddingHorizontal: size.gutter, paddingTop: size.gap, gap: 6},
+}));

@@ -1,0 +1,2 @@
+export const packDownloadFeature = {screens: {Download: () => null}};
+export const PackStrip = () => null;

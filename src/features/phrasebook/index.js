@@ -1,0 +1,4 @@
+export const phrasebookFeature = {};
+export const StarButton = () => null;
+export const useIsStarred = () => false;
+export const useStarCount = () => 0;

@@ -1,0 +1,1 @@
+export const signInFeature = {screens: {Welcome: () => null}};

@@ -1,0 +1,1 @@
+export const jpegFormPart = async uri => (await fetch(uri)).blob();

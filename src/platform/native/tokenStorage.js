@@ -1,0 +1,13 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'cidou.tokens';
+// A refresh can finish just after the phone locks, and must still be saved.
+const OPTIONS = {
+  keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+};
+
+export const tokenStorage = {
+  read: () => SecureStore.getItemAsync(KEY, OPTIONS),
+  write: text => SecureStore.setItemAsync(KEY, text, OPTIONS),
+  clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};

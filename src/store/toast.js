@@ -1,0 +1,9 @@
+import {create} from 'zustand';
+
+export const useToast = create(() => ({toast: null}));
+
+/** `action` is `{title, onPress}`, as for Undo. */
+export const showToast = (message, action) =>
+  useToast.setState({toast: {message, action}});
+
+export const hideToast = () => useToast.setState({toast: null});
