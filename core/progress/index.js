@@ -1,0 +1,4 @@
+export * from './dates.js';
+export * from './level.js';
+export * from './streak.js';
+export * from './studyDays.js';

@@ -1,0 +1,3 @@
+export * from './formatInterval.js';
+export * from './records.js';
+export * from './schedule.js';
