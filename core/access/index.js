@@ -1,0 +1,4 @@
+export * from './durations.js';
+export * from './entitlement.js';
+export * from './openEntries.js';
+export * from './trustedTime.js';

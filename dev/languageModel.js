@@ -1,0 +1,1 @@
+export {createLanguageModel as createDevLanguageModel} from '../server/language-model/createLanguageModel.js';

@@ -1,0 +1,1 @@
+export {createOcr as createDevOcr} from '../server/camera/createOcr.js';

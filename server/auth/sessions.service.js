@@ -1,0 +1,81 @@
+import {randomUUID} from 'node:crypto';
+import {Dependencies, Injectable} from '@nestjs/common';
+import {DataSource} from 'typeorm';
+import {DAY_MS, MINUTE_MS} from '../../core/access/index.js';
+import {ApiError, CLOCK} from '../common/index.js';
+import {Session} from './session.entity.js';
+import {Tokens} from './tokens.js';
+
+const IDLE_LIFETIME_MS = 400 * DAY_MS;
+const OVERLAP_MS = MINUTE_MS;
+
+const signedOut = () =>
+  new ApiError(401, 'unauthorized', 'Sign in to continue.');
+
+@Injectable()
+@Dependencies(DataSource, CLOCK, Tokens)
+export class SessionsService {
+  constructor(database, clock, tokens) {
+    this.sessions = database.getRepository(Session);
+    this.clock = clock;
+    this.tokens = tokens;
+  }
+
+  async start(user) {
+    const session = {id: randomUUID(), userId: user.id, ...this.renewed(0)};
+    await this.sessions.insert(session);
+    return {...(await this.tokens.issue(session)), user};
+  }
+
+  /** Reads the session's row each time, so that ending it works at once. */
+  async userOf(accessToken) {
+    const claim = await this.tokens.readAccessToken(accessToken);
+    const session = await this.find(claim);
+    if (!session.receivedAt && claim.generation === session.generation) {
+      await this.sessions.update(claim, {receivedAt: this.clock.now()});
+    }
+    return session.user;
+  }
+
+  /**
+   * A token whose reply may have been lost gets the same successor again.
+   * Any other old token must be a copy, and ends the session.
+   */
+  async refresh(refreshToken) {
+    const claim = this.tokens.readRefreshToken(refreshToken);
+    const session = await this.find(claim);
+    const generation = claim.generation + 1;
+    const wasReceived =
+      session.receivedAt && this.clock.now() - session.receivedAt > OVERLAP_MS;
+
+    if (claim.generation === session.generation) {
+      await this.sessions.update(claim, this.renewed(generation));
+    } else if (generation !== session.generation || wasReceived) {
+      await this.sessions.delete(session.id);
+      throw signedOut();
+    }
+    const tokens = await this.tokens.issue({id: session.id, generation});
+    return {...tokens, user: session.user};
+  }
+
+  async end(refreshToken) {
+    const claim = this.tokens.readRefreshToken(refreshToken);
+    if (claim) await this.sessions.delete(claim.id);
+  }
+
+  async find(claim) {
+    if (!claim) throw signedOut();
+    const session = await this.sessions
+      .createQueryBuilder('session')
+      .innerJoinAndSelect('session.user', 'user')
+      .where({id: claim.id})
+      .getOne();
+    if (!session || session.expiresAt <= this.clock.now()) throw signedOut();
+    return session;
+  }
+
+  renewed(generation) {
+    const expiresAt = new Date(this.clock.now().getTime() + IDLE_LIFETIME_MS);
+    return {generation, receivedAt: null, expiresAt};
+  }
+}

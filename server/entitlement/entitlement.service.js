@@ -1,0 +1,101 @@
+import {Dependencies, Injectable} from '@nestjs/common';
+import {DataSource} from 'typeorm';
+import {
+  accessEndOf,
+  chooseOpenEntries,
+  DAY_MS,
+  entitlementOf,
+  fillOpenEntries,
+  TRIAL_DAYS,
+} from '../../core/access/index.js';
+import {CLOCK, KEYED_HASH} from '../common/index.js';
+import {Entitlement, Subscription} from './entitlement.entities.js';
+import {SubscriptionsService} from './subscriptions.service.js';
+
+const NOT_STARTED = {trialEndsAt: null, openEntries: [], entriesFixedFor: null};
+
+@Injectable()
+@Dependencies(DataSource, CLOCK, KEYED_HASH, SubscriptionsService)
+export class EntitlementService {
+  constructor(database, clock, keyedHash, subscriptions) {
+    this.database = database;
+    this.clock = clock;
+    this.keyedHash = keyedHash;
+    this.subscriptions = subscriptions;
+  }
+
+  /** A number or address that has had its trial gets one of no length. */
+  async startTrial(user, manager) {
+    const firstUses = await manager.query(
+      'INSERT INTO used_trials VALUES ($1) ON CONFLICT DO NOTHING RETURNING 1',
+      [this.keyedHash('trial', user.phone ?? user.email)],
+    );
+    const trialEndsAt =
+      firstUses.length > 0
+        ? new Date(this.clock.now().getTime() + TRIAL_DAYS * DAY_MS)
+        : user.createdAt;
+    await manager
+      .createQueryBuilder()
+      .insert()
+      .into(Entitlement)
+      .values({userId: user.id, trialEndsAt})
+      .orIgnore()
+      .execute();
+  }
+
+  /** The entitlement as last heard from the store. */
+  async stored({id: userId}, manager = this.database.manager) {
+    const row = (await manager.findOneBy(Entitlement, {userId})) ?? NOT_STARTED;
+    const subscriptions = await manager.findBy(Subscription, {userId});
+    const now = this.clock.now();
+    const entitlement = entitlementOf({...row, subscriptions}, now.getTime());
+    return {
+      ...entitlement,
+      openEntries: row.openEntries,
+      areEntriesFixed:
+        row.entriesFixedFor?.getTime() === accessEndOf(entitlement),
+      serverTime: now.toISOString(),
+    };
+  }
+
+  /** Asks the store first, to follow renewals, cancellations and refunds. */
+  async current(user) {
+    await this.subscriptions.recheck(user);
+    return this.stored(user);
+  }
+
+  async hasAccess(user) {
+    // A refund must end access even if the app never asks for its entitlement.
+    await this.subscriptions.recheck(user, {olderThanMs: DAY_MS});
+    if ((await this.stored(user)).status !== 'expired') return true;
+    return (await this.current(user)).status !== 'expired';
+  }
+
+  /**
+   * The first report after expiry may still bring what was opened offline
+   * before it. From then on the set is fixed, and only free places fill.
+   */
+  recordOpenedEntries(user, reported) {
+    return this.database.transaction(async manager => {
+      const where = {userId: user.id};
+      await manager.findOne(Entitlement, {
+        where,
+        lock: {mode: 'pessimistic_write'},
+      });
+      const entitlement = await this.stored(user, manager);
+      const {openEntries, areEntriesFixed, serverTime, status} = entitlement;
+      const accessEnd = accessEndOf(entitlement);
+      const opened = reported.map(({entryId, at}) => ({
+        entryId,
+        at: Date.parse(at) < Date.parse(serverTime) ? at : serverTime,
+      }));
+      await manager.update(Entitlement, where, {
+        openEntries: areEntriesFixed
+          ? fillOpenEntries(openEntries, opened)
+          : chooseOpenEntries([...openEntries, ...opened], accessEnd),
+        entriesFixedFor: status === 'expired' ? new Date(accessEnd) : null,
+      });
+      return this.stored(user, manager);
+    });
+  }
+}

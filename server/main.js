@@ -1,0 +1,27 @@
+import {pathToFileURL} from 'node:url';
+import {createOcr} from './camera/createOcr.js';
+import {readSettings, SettingsError} from './config/settings.js';
+import {createServer} from './createServer.js';
+import {createLanguageModel} from './language-model/createLanguageModel.js';
+import {createSmtpMail} from './mail/smtpMail.js';
+import {stopOnSignal} from './stopOnSignal.js';
+
+const operatorModule = path => (path ? import(pathToFileURL(path)) : null);
+
+try {
+  const settings = readSettings(process.env, ['smtpUrl', 'mailFrom']);
+  const app = await createServer({
+    settings,
+    mail: createSmtpMail(settings),
+    sms: await operatorModule(settings.smsModule),
+    receipts: await operatorModule(settings.receiptsModule),
+    languageModel: await createLanguageModel(settings),
+    ocr: await createOcr(settings),
+  });
+  await app.listen(settings.port, settings.host);
+  stopOnSignal(app);
+  console.log(`Cidou is listening at ${await app.getUrl()}`);
+} catch (error) {
+  console.error(error instanceof SettingsError ? error.message : error);
+  process.exit(1);
+}
