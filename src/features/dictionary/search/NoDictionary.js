@@ -1,0 +1,21 @@
+import {useNavigation} from '@react-navigation/native';
+import {Button, ScrollBody, StateView} from '../../../components/index.js';
+
+export const NoDictionary = () => {
+  const navigation = useNavigation();
+  return (
+    <ScrollBody>
+      <StateView
+        icon="cloud-offline-outline"
+        fill="sun"
+        title="No dictionary on this device yet"
+        message="You're offline, so there is nothing to search. Download the dictionary once and it works anywhere.">
+        <Button
+          title="Download the dictionary"
+          icon="download-outline"
+          onPress={() => navigation.navigate('Download')}
+        />
+      </StateView>
+    </ScrollBody>
+  );
+};
