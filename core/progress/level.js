@@ -10,21 +10,16 @@ export const isKnownInterval = days => days >= KNOWN_INTERVAL_DAYS;
 export const levelOf = knownCount =>
   Math.max(1, LEVEL_THRESHOLDS.filter(words => knownCount >= words).length);
 
-/**
- * `shares` says how full each level's segment is. `next` is the threshold ahead,
- * as `{level, wordsToGo}`, or null past the last.
- */
-export const levelProgress = knownCount => {
-  const ahead = LEVEL_THRESHOLDS.findIndex(words => knownCount < words);
-  return {
-    level: levelOf(knownCount),
-    next:
-      ahead < 0
-        ? null
-        : {level: ahead + 1, wordsToGo: LEVEL_THRESHOLDS[ahead] - knownCount},
-    shares: LEVEL_THRESHOLDS.map((end, index) => {
-      const start = LEVEL_THRESHOLDS[index - 1] ?? 0;
-      return Math.min(1, Math.max(0, (knownCount - start) / (end - start)));
-    }),
-  };
+/** Null at the top level. */
+export const wordsToNextLevel = knownCount => {
+  const threshold = LEVEL_THRESHOLDS[levelOf(knownCount)];
+  return threshold ? threshold - knownCount : null;
+};
+
+/** How far, from 0 to 1, a count of words goes towards each level. */
+export const levelShares = count => {
+  const starts = [0, ...LEVEL_THRESHOLDS.slice(1)];
+  const towards = (end, index) =>
+    Math.min(1, Math.max(0, (count - starts[index]) / (end - starts[index])));
+  return [1, ...starts.slice(1).map(towards)];
 };

@@ -1,0 +1,3 @@
+export * from './modes.js';
+export * from './newWords.js';
+export * from './pace.js';
