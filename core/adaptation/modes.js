@@ -13,8 +13,14 @@ const WEAKEST_BONUS = 3;
  */
 export const strengthsOf = tallies => {
   const strengths = MODES.map(mode => {
-    const {answers = 0, correct} = tallies.find(row => row.mode === mode) ?? {};
-    return {mode, rate: answers >= FEWEST_ANSWERS ? correct / answers : null};
+    const ofMode = tallies.filter(tally => tally.mode === mode);
+    const sum = field =>
+      ofMode.reduce((total, tally) => total + tally[field], 0);
+    const answers = sum('answers');
+    return {
+      mode,
+      rate: answers >= FEWEST_ANSWERS ? sum('correct') / answers : null,
+    };
   });
   const rates = strengths.flatMap(({rate}) => rate ?? []);
   const weakest = strengths.find(

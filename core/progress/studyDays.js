@@ -12,29 +12,63 @@ export const standingLogs = logs => {
 };
 
 /** The share of standing logs that are right, or null with none. */
-export const correctRateOf = answers =>
+const correctRateOf = answers =>
   answers.length ? answers.filter(isCorrect).length / answers.length : null;
 
 /** By how many words standing logs moved the count of known words. */
-export const knownChangeOf = answers =>
+const knownChangeOf = answers =>
   answers.filter(log => isKnownInterval(log.intervalAfter)).length -
   answers.filter(log => isKnownInterval(log.intervalBefore)).length;
 
+const groupsOf = (logs, field) => {
+  const groups = new Map(logs.map(log => [log[field], []]));
+  logs.forEach(log => groups.get(log[field]).push(log));
+  return [...groups.values()];
+};
+
+const tallyOf = answers => ({
+  mode: answers[0].mode,
+  answers: answers.length,
+  correct: answers.filter(isCorrect).length,
+});
+
+/** What a session's standing logs add up to. */
+export const totalsOf = answers => ({
+  cardCount: new Set(answers.map(log => log.entryId)).size,
+  startedCount: answers.filter(log => log.wasNew).length,
+  correctRate: correctRateOf(answers),
+  elapsedMs: answers.reduce((total, log) => total + log.elapsedMs, 0),
+  knownChange: knownChangeOf(answers),
+});
+
+const sessionOf = answers => ({
+  startedAt: answers.map(log => log.at).sort()[0],
+  ...totalsOf(answers),
+});
+
 /**
  * One date's totals from all of its logs. `reviewCount` is every answer, so a day
- * counts for the streak when it is above 0. `newCount` uses up the daily goal;
- * `startedCount` also has the new words marked as already known.
+ * counts for the streak when it is above 0. `newCount` uses up the daily goal, which
+ * a word marked as already known does not. The `details` spare screens from
+ * reading logs.
  */
 export const studyDayOf = (date, logs) => {
   const answers = standingLogs(logs);
-  const firsts = answers.filter(log => log.wasNew);
+  // New and just-missed cards are always read, and would drag reading down.
+  const fromMemory = answers.filter(log => log.intervalBefore >= 1);
   return {
     date,
-    newCount: firsts.filter(log => log.kind !== 'known').length,
+    newCount: answers.filter(log => log.wasNew && log.kind !== 'known').length,
     reviewCount: answers.length,
     correctRate: correctRateOf(answers) ?? 0,
-    startedCount: firsts.length,
-    knownChange: knownChangeOf(answers),
+    details: {
+      startedCount: answers.filter(log => log.wasNew).length,
+      knownChange: knownChangeOf(answers),
+      modes: groupsOf(fromMemory, 'mode').map(tallyOf),
+      sessions: groupsOf(answers, 'sessionId')
+        .map(sessionOf)
+        .sort((a, b) => Date.parse(b.startedAt) - Date.parse(a.startedAt)),
+    },
   };
 };
 

@@ -1,8 +1,4 @@
-import {
-  correctRateOf,
-  isCorrect,
-  knownChangeOf,
-} from '../progress/studyDays.js';
+import {isCorrect, totalsOf} from '../progress/studyDays.js';
 import {answerCard, voidOf} from './records.js';
 import {isInSteps} from './schedule.js';
 
@@ -93,18 +89,10 @@ export const withoutListening = session => ({
   },
 });
 
-const wordsOf = answers => [
-  ...new Map(answers.map(({word}) => [word.id, word])).values(),
-];
-
 export const summaryOf = ({answers}) => {
-  const logs = answers.map(({log}) => log);
+  const missed = answers.filter(({log}) => !isCorrect(log));
   return {
-    cardCount: wordsOf(answers).length,
-    newCount: logs.filter(log => log.wasNew).length,
-    correctRate: correctRateOf(logs),
-    elapsedMs: logs.reduce((total, log) => total + log.elapsedMs, 0),
-    knownChange: knownChangeOf(logs),
-    missedWords: wordsOf(answers.filter(({log}) => !isCorrect(log))),
+    ...totalsOf(answers.map(({log}) => log)),
+    missedWords: [...new Set(missed.map(({word}) => word))],
   };
 };
