@@ -1,0 +1,76 @@
+import {americanSpelling} from './british.js';
+import {
+  IRREGULAR_DEGREES,
+  IRREGULAR_PLURALS,
+  IRREGULAR_VERBS,
+} from './irregular.js';
+
+const NOT_INFLECTED =
+  /^(news|always|perhaps|series|species|yes|his|its|goods|clothes|[nsfwd]eed)$|(ss|[^n]us|is)$/;
+
+// "hoped" is from hope and never from hop, which would double its p.
+const SHORT_CLOSED_SYLLABLE = /^[^aeiou]*[aeiou][^aeiouwxy]$/;
+
+/** What a word may have been before -ed, -ing, -er or -est was added. */
+const stemsBefore = (suffix, word) => {
+  const stem = word.replace(suffix, '');
+  if (stem === word || stem.length < 2 || !/[aeiouy]/.test(stem)) {
+    return [];
+  }
+  if (SHORT_CLOSED_SYLLABLE.test(stem)) {
+    return [`${stem}e`];
+  }
+  if (stem.endsWith('i')) {
+    return [stem.replace(/i$/, 'y'), `${stem}e`, stem];
+  }
+  if (/..([^aeiou])\1$/.test(stem)) {
+    return /^[^aeiou]*[aeiou](ll|ss|ff|zz)$/.test(stem)
+      ? [stem]
+      : [stem.slice(0, -1), stem];
+  }
+  return [stem, `${stem}e`];
+};
+
+const PLURAL_RULES = [
+  [/(..)s$/, '$1'],
+  [/(s|x|z|ch|sh|o)es$/, '$1'],
+  [/(..)ies$/, '$1y'],
+  [/([lar]|ie|oo)ves$/, '$1f'],
+  [/ives$/, 'ife'],
+  [/men$/, 'man'],
+];
+
+const singulars = word =>
+  PLURAL_RULES.filter(([pattern]) => pattern.test(word)).map(rule =>
+    word.replace(...rule),
+  );
+
+const as = (inflection, words) =>
+  words.filter(Boolean).map(word => ({word, inflection}));
+
+/** The dictionary forms that a word may be a 'plural', 'verb' form or 'degree' of. */
+export const baseForms = word =>
+  NOT_INFLECTED.test(word) && !IRREGULAR_VERBS.has(word)
+    ? []
+    : [
+        ...as('plural', [IRREGULAR_PLURALS.get(word), ...singulars(word)]),
+        ...as(
+          'verb',
+          IRREGULAR_VERBS.has(word)
+            ? [IRREGULAR_VERBS.get(word)]
+            : stemsBefore(/(ed|ing)$/, word),
+        ),
+        ...as(
+          'degree',
+          IRREGULAR_DEGREES.has(word)
+            ? [IRREGULAR_DEGREES.get(word)]
+            : stemsBefore(/(er|est)$/, word),
+        ),
+      ];
+
+/** The word as typed, its base forms, and the American spellings of both. */
+export const formsOf = word =>
+  [{word, inflection: 'none'}, ...baseForms(word)].flatMap(form => {
+    const american = americanSpelling(form.word);
+    return american === form.word ? [form] : [form, {...form, word: american}];
+  });

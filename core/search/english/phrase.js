@@ -1,0 +1,40 @@
+const wordSet = words => new Set(words.split(' '));
+
+const PLACEHOLDERS = wordSet('a an the sb sth sbs ones oneself');
+const LATER_PLACEHOLDERS = wordSet(
+  'my your someone somebody something someones somebodys',
+);
+const KEEP_THEIR_ARTICLE = wordSet('little few lot bit while');
+const FUNCTION_WORDS = wordSet(
+  'to of in on at for and or with by as be is are am it etc eg esp from that',
+);
+
+/** Lower-case words without accents or apostrophes. */
+export const englishWords = text =>
+  text
+    .normalize('NFD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .match(/[a-z0-9]+/g) ?? [];
+
+const orAll = (kept, words) => (kept.length > 0 ? kept : words);
+
+/** The words that tell a phrase apart: "to brush one's teeth" → brush, teeth. */
+export const phraseOf = words => {
+  const hasTo = words.length > 1 && words[0] === 'to';
+  const afterTo = hasTo ? words.slice(1) : words;
+  const hasBe = afterTo.length > 1 && afterTo[0] === 'be';
+  const rest = hasBe ? afterTo.slice(1) : afterTo;
+  const kept = rest.filter(
+    (word, index) =>
+      (word === 'a' && KEEP_THEIR_ARTICLE.has(rest[index + 1])) ||
+      !(PLACEHOLDERS.has(word) || (index > 0 && LATER_PLACEHOLDERS.has(word))),
+  );
+  return {words: orAll(kept, rest), isVerb: hasTo && !hasBe};
+};
+
+export const isContentWord = word =>
+  !FUNCTION_WORDS.has(word) && !PLACEHOLDERS.has(word);
+
+/** Longer senses are found by their words instead of as a whole. */
+export const LONGEST_PHRASE = 4;

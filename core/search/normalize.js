@@ -1,0 +1,24 @@
+const INVISIBLE = /[\p{Cf}\p{Cs}\p{Variation_Selector}]/gu;
+const APOSTROPHES = /[‘’‛ʼʹ`´′]/g;
+// NFKC would turn ™, ㊗ and keycaps into letters, hanzi and digits.
+const EMOJI = /\p{Extended_Pictographic}|.\u20e3/gu;
+
+export const visibleText = text => text.replace(INVISIBLE, '');
+
+/** Undoes what keyboards and copying add: widths, odd spaces, invisible marks, emoji, case. */
+export const cleanQuery = text =>
+  visibleText(text)
+    .replace(EMOJI, ' ')
+    .replace(APOSTROPHES, "'")
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/ɑ/g, 'a')
+    .replace(/ɡ/g, 'g')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
+
+/** How a headword is looked up: without punctuation, unless that is all of it (%). */
+export const spellingKey = text => {
+  const cleaned = cleanQuery(text);
+  return cleaned.replace(/[^\p{L}\p{N}\p{Script=Han}]/gu, '') || cleaned;
+};
