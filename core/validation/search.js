@@ -13,6 +13,20 @@ export const fitsInQuery = text =>
   text.length <= MAX_QUERY_LENGTH * 4 &&
   [...text.trim()].length <= MAX_QUERY_LENGTH;
 
+export class QueryTooLongError extends Error {
+  code = 'query_too_long';
+
+  constructor() {
+    super(QUERY_TOO_LONG);
+  }
+}
+
+export const checkQueryLength = text => {
+  if (!fitsInQuery(text)) {
+    throw new QueryTooLongError();
+  }
+};
+
 const wholeNumber = (min, max) => z.coerce.number().int().min(min).max(max);
 const hskLevel = wholeNumber(1, 7);
 

@@ -1,4 +1,11 @@
-import {Module} from '@nestjs/common';
+import {Global, Module} from '@nestjs/common';
+import {DictionaryController} from './dictionary.controller.js';
+import {DictionaryService} from './dictionary.service.js';
 
-@Module({})
+@Global()
+@Module({
+  controllers: [DictionaryController],
+  providers: [DictionaryService],
+  exports: [DictionaryService],
+})
 export class DictionaryModule {}

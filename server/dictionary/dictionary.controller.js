@@ -1,0 +1,106 @@
+import {
+  Bind,
+  Body,
+  Controller,
+  Dependencies,
+  Get,
+  HttpCode,
+  Param,
+  Post,
+  Query,
+  StreamableFile,
+} from '@nestjs/common';
+import {
+  annotateSchema,
+  audioSchema,
+  entrySchema,
+  hskWordsSchema,
+  matchSchema,
+  searchSchema,
+  studyWordsSchema,
+  wordsSchema,
+} from '../../core/validation/search.js';
+import {ApiError} from '../common/index.js';
+import {DictionaryService} from './dictionary.service.js';
+
+@Controller('dict')
+@Dependencies(DictionaryService)
+export class DictionaryController {
+  constructor(dictionary) {
+    this.dictionary = dictionary;
+  }
+
+  @Get('info')
+  info() {
+    return this.dictionary.info();
+  }
+
+  @Get('search')
+  @Bind(Query({schema: searchSchema}))
+  search({q}) {
+    return this.dictionary.search(q);
+  }
+
+  @Get('entries/:id')
+  @Bind(Param({schema: entrySchema}))
+  async entry({id}) {
+    const entry = await this.dictionary.entry(id);
+    if (!entry) {
+      throw new ApiError(
+        404,
+        'unknown_entry',
+        'That word is not in the dictionary.',
+      );
+    }
+    return entry;
+  }
+
+  @Post('words')
+  @HttpCode(200)
+  @Bind(Body({schema: wordsSchema}))
+  async words({ids}) {
+    return {words: await this.dictionary.words(ids)};
+  }
+
+  @Post('annotate')
+  @HttpCode(200)
+  @Bind(Body({schema: annotateSchema}))
+  async annotate({texts}) {
+    return {sentences: await this.dictionary.annotate(texts)};
+  }
+
+  @Post('match')
+  @HttpCode(200)
+  @Bind(Body({schema: matchSchema}))
+  async match({headwords}) {
+    return {matches: await this.dictionary.match(headwords)};
+  }
+
+  @Get('study-words')
+  @Bind(Query({schema: studyWordsSchema}))
+  async studyWords(options) {
+    return {words: await this.dictionary.studyWords(options)};
+  }
+
+  @Get('hsk/:level')
+  @Bind(Param({schema: hskWordsSchema}))
+  async hskWords({level}) {
+    return {words: await this.dictionary.hskWords(level)};
+  }
+
+  @Get('audio')
+  @Bind(Query({schema: audioSchema}))
+  async audio({key}) {
+    return new StreamableFile(await this.dictionary.audio(key), {
+      type: 'audio/mpeg',
+    });
+  }
+
+  /** For a long sentence, whose key would not fit in an address. */
+  @Post('audio')
+  @HttpCode(200)
+  @Bind(Body({schema: audioSchema}))
+  longAudio(body) {
+    return this.audio(body);
+  }
+}
