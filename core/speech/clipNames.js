@@ -1,4 +1,4 @@
-import {syllablesOf} from './audioKey.js';
+import {PAUSE, syllablesOf, wordsOf} from './audioKey.js';
 
 // The speaker of the whole words, then one who has every syllable.
 const SPEAKERS = [0, 1];
@@ -7,8 +7,7 @@ const SPEAKERS = [0, 1];
 export const syllableClipName = ({base, tone, hasErhua}, speaker, isFinal) =>
   `${speaker}:${base}${hasErhua ? '+' : ''}${tone}${isFinal ? '' : '-'}`;
 
-/** The lists of clips that could say one word of a key, best first. */
-export const waysToSay = (word, endsPhrase) => {
+const waysToSayWord = (word, endsPhrase) => {
   const syllables = syllablesOf(word);
   const inVoiceOf = speaker =>
     syllables.map((syllable, index) =>
@@ -22,3 +21,9 @@ export const waysToSay = (word, endsPhrase) => {
   const whole = syllables.length === 1 && !endsPhrase ? [] : [[word]];
   return [...whole, ...SPEAKERS.map(inVoiceOf)];
 };
+
+/** For each word of a key, the lists of clips that could say it, best first. */
+export const waysToSay = audioKey =>
+  wordsOf(audioKey).map((word, index, words) =>
+    waysToSayWord(word, (words[index + 1] ?? PAUSE) === PAUSE),
+  );

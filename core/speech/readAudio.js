@@ -1,4 +1,3 @@
-import {PAUSE, wordsOf} from './audioKey.js';
 import {waysToSay} from './clipNames.js';
 
 // Each word takes the first of its ways whose clips are all in the pack. Bytes
@@ -15,7 +14,7 @@ const CLIPS_OF_WORDS = `
     ORDER BY way.key LIMIT 1
   )) AS part
   CROSS JOIN audio_clips AS clip ON clip.name = part.value
-  CROSS JOIN audio_banks AS bank ON bank.id = clip.bank_id
+  CROSS JOIN audio_banks AS bank ON bank.id = clip.bankId
   ORDER BY word.key, part.key`;
 
 const digitAt = (hex, index) => {
@@ -30,9 +29,7 @@ const bytesOfHex = hex =>
 
 /** The MP3 of a key, joined from the pack's clips; empty if it says nothing. */
 export const readAudio = async (connection, audioKey) => {
-  const ways = wordsOf(audioKey).map((word, index, words) =>
-    waysToSay(word, (words[index + 1] ?? PAUSE) === PAUSE),
-  );
-  const clips = await connection.all(CLIPS_OF_WORDS, [JSON.stringify(ways)]);
+  const ways = JSON.stringify(waysToSay(audioKey));
+  const clips = await connection.all(CLIPS_OF_WORDS, [ways]);
   return bytesOfHex(clips.map(clip => clip.hex).join(''));
 };
