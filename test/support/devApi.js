@@ -12,6 +12,8 @@ export const startDevApi = async ({packDir, env = {}}) => {
     PORT: port,
     DATABASE_URL: database.url,
     CIDOU_PACK_DIR: packDir,
+    CIDOU_FETCH_MODELS: '0',
+    CIDOU_MODEL_DIR: '.data/no-models',
     ...env,
   });
 
