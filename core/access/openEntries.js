@@ -1,26 +1,25 @@
+import {accessEndOf} from './entitlement.js';
+
 export const FREE_ENTRIES = 3;
 
 const timeOf = ({at}) => Date.parse(at);
 const oldestFirst = (a, b) => timeOf(a) - timeOf(b) || a.entryId - b.entryId;
+const isFirstOfItsEntry = ({entryId}, index, all) =>
+  all.findIndex(other => other.entryId === entryId) === index;
 
-/** Adds openings, each `{entryId, at}`, to a fixed set while it has free places. */
-export const fillOpenEntries = (fixed, opened) =>
-  [...fixed, ...[...opened].sort(oldestFirst)]
-    .filter(
-      ({entryId}, index, all) =>
-        all.findIndex(other => other.entryId === entryId) === index,
-    )
-    .slice(0, FREE_ENTRIES);
-
-/** The last entries opened before access ends, then the first ones after it. */
-export const chooseOpenEntries = (opened, accessEnd) =>
-  fillOpenEntries(
-    opened
-      .filter(entry => timeOf(entry) < accessEnd)
-      .sort(oldestFirst)
-      .reverse(),
-    opened,
-  );
+/**
+ * The entries that stay open without access, given further openings, each
+ * `{entryId, at}`: the last ones before access ends, then the first ones after.
+ * Once the server has fixed the set, only its free places fill.
+ */
+export const openEntriesAfter = (entitlement, opened) => {
+  const {openEntries, areEntriesFixed} = entitlement;
+  const all = [...openEntries, ...opened].sort(oldestFirst);
+  const kept = areEntriesFixed
+    ? openEntries
+    : all.filter(entry => timeOf(entry) < accessEndOf(entitlement)).reverse();
+  return [...kept, ...all].filter(isFirstOfItsEntry).slice(0, FREE_ENTRIES);
+};
 
 export const isEntryOpen = (openEntries, entryId) =>
   openEntries.length < FREE_ENTRIES ||

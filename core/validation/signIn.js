@@ -53,9 +53,11 @@ export const codeSchema = typed(
   z.string().regex(/^\d+$/, CODE_MESSAGE).length(CODE_LENGTH, CODE_MESSAGE),
 );
 
-/** The digits typed so far, or the code inside a pasted message. */
-export const codeIn = text => {
-  const [code] = plain(text).match(/\b\d{3}[\s-]?\d{3}\b/) ?? [plain(text)];
+/** The code field's next digits. A whole pasted code or message replaces the `previous` ones. */
+export const codeIn = (text, previous = '') => {
+  const all = plain(text);
+  const added = all.startsWith(previous) ? all.slice(previous.length) : all;
+  const [code] = added.match(/\b\d{3}[\s-]?\d{3}\b/) ?? [all];
   return code.replace(/\D/g, '').slice(0, CODE_LENGTH);
 };
 
@@ -66,3 +68,7 @@ export const emailSignInSchema = z.object({
   code: codeSchema.optional(),
 });
 export const refreshSchema = z.object({refreshToken: z.string().max(500)});
+export const signOutSchema = z.union(
+  [refreshSchema, z.object({sessionId: z.uuid()})],
+  'Send refreshToken or sessionId.',
+);

@@ -12,6 +12,7 @@ import {
   phoneStartSchema,
   phoneVerifySchema,
   refreshSchema,
+  signOutSchema,
 } from '../../core/validation/signIn.js';
 import {ApiError, ClientAddress, MAIL, Public, SMS} from '../common/index.js';
 import {UsersService} from '../users/users.service.js';
@@ -75,8 +76,8 @@ export class AuthController {
 
   @Post('sign-out')
   @HttpCode(204)
-  @Bind(Body({schema: refreshSchema}))
-  signOut({refreshToken}) {
-    return this.sessions.end(refreshToken);
+  @Bind(Body({schema: signOutSchema}))
+  signOut(session) {
+    return this.sessions.end(session);
   }
 }

@@ -58,9 +58,10 @@ export class SessionsService {
     return {...tokens, user: session.user};
   }
 
-  async end(refreshToken) {
-    const claim = this.tokens.readRefreshToken(refreshToken);
-    if (claim) await this.sessions.delete(claim.id);
+  /** The id alone will do, so a device that signed out offline keeps no token. */
+  async end({refreshToken, sessionId}) {
+    const id = sessionId ?? this.tokens.readRefreshToken(refreshToken)?.id;
+    if (id) await this.sessions.delete(id);
   }
 
   async find(claim) {

@@ -2,10 +2,9 @@ import {Dependencies, Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {
   accessEndOf,
-  chooseOpenEntries,
   DAY_MS,
   entitlementOf,
-  fillOpenEntries,
+  openEntriesAfter,
   TRIAL_DAYS,
 } from '../../core/access/index.js';
 import {CLOCK, KEYED_HASH} from '../common/index.js';
@@ -28,7 +27,7 @@ export class EntitlementService {
   async startTrial(user, manager) {
     const firstUses = await manager.query(
       'INSERT INTO used_trials VALUES ($1) ON CONFLICT DO NOTHING RETURNING 1',
-      [this.keyedHash('trial', user.phone ?? user.email)],
+      [this.trialHashOf(user)],
     );
     const trialEndsAt =
       firstUses.length > 0
@@ -43,14 +42,30 @@ export class EntitlementService {
       .execute();
   }
 
+  /** Whether an account since deleted used up this user's trial. */
+  async hadTrialBefore(user, {trialEndsAt}, manager) {
+    if (trialEndsAt) return trialEndsAt.getTime() === user.createdAt.getTime();
+    const uses = await manager.query(
+      'SELECT 1 FROM used_trials WHERE identifier_hash = $1',
+      [this.trialHashOf(user)],
+    );
+    return uses.length > 0;
+  }
+
+  trialHashOf({phone, email}) {
+    return this.keyedHash('trial', phone ?? email);
+  }
+
   /** The entitlement as last heard from the store. */
-  async stored({id: userId}, manager = this.database.manager) {
+  async stored(user, manager = this.database.manager) {
+    const userId = user.id;
     const row = (await manager.findOneBy(Entitlement, {userId})) ?? NOT_STARTED;
     const subscriptions = await manager.findBy(Subscription, {userId});
     const now = this.clock.now();
     const entitlement = entitlementOf({...row, subscriptions}, now.getTime());
     return {
       ...entitlement,
+      hadTrialBefore: await this.hadTrialBefore(user, row, manager),
       openEntries: row.openEntries,
       areEntriesFixed:
         row.entriesFixedFor?.getTime() === accessEndOf(entitlement),
@@ -83,16 +98,14 @@ export class EntitlementService {
         lock: {mode: 'pessimistic_write'},
       });
       const entitlement = await this.stored(user, manager);
-      const {openEntries, areEntriesFixed, serverTime, status} = entitlement;
+      const {serverTime, status} = entitlement;
       const accessEnd = accessEndOf(entitlement);
       const opened = reported.map(({entryId, at}) => ({
         entryId,
         at: Date.parse(at) < Date.parse(serverTime) ? at : serverTime,
       }));
       await manager.update(Entitlement, where, {
-        openEntries: areEntriesFixed
-          ? fillOpenEntries(openEntries, opened)
-          : chooseOpenEntries([...openEntries, ...opened], accessEnd),
+        openEntries: openEntriesAfter(entitlement, opened),
         entriesFixedFor: status === 'expired' ? new Date(accessEnd) : null,
       });
       return this.stored(user, manager);

@@ -13,10 +13,7 @@ const REFUSALS = {
   store_unreachable: [503, 'The store did not answer. We will keep trying.'],
   invalid_receipt: [400, 'The store does not recognise this purchase.'],
   purchase_pending: [409, 'The store has not approved this purchase yet.'],
-  other_account: [
-    409,
-    'This purchase belongs to another Cidou account. Sign in to that account to use it.',
-  ],
+  other_account: [409, 'This purchase belongs to another account.'],
 };
 
 const refusal = code =>

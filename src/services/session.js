@@ -4,7 +4,6 @@ import {useSession} from '../store/session.js';
 import {hideToast} from '../store/toast.js';
 import {eraseAccountData} from './database/index.js';
 import {storageOf} from './database/storage.js';
-import {publicHttp} from './http/index.js';
 import {
   currentTokens,
   forgetTokens,
@@ -12,7 +11,9 @@ import {
   saveTokens,
   tokenStore,
 } from './http/tokens.js';
+import {onReconnect} from './network.js';
 import {queryClient} from './queryClient.js';
+import {queueRevocation, sendRevocations} from './revocations.js';
 
 let accountTasks = [];
 
@@ -41,6 +42,8 @@ const openAccount = async user => {
  */
 export const restoreSession = async tasks => {
   accountTasks = tasks;
+  sendRevocations();
+  onReconnect(sendRevocations);
   const tokens = await loadTokens();
   const user = tokens && (await storageOf(tokens.userId).get('user'));
   // The iOS keychain outlives a reinstall, which the device database does not.
@@ -64,10 +67,13 @@ export const updateUser = async user => {
 
 /** The account's data stays on the device for its return, unless `erase` is set. */
 export const endSession = async ({erase = false} = {}) => {
-  const {userId, refreshToken} = currentTokens();
+  const tokens = currentTokens();
+  if (!tokens) {
+    return;
+  }
   await forgetTokens();
   if (erase) {
-    await eraseAccountData(userId);
+    await eraseAccountData(tokens.userId);
   }
-  publicHttp.post('/auth/sign-out', {refreshToken}).catch(() => {});
+  await queueRevocation(tokens.refreshToken);
 };

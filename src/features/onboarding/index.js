@@ -1,1 +1,3 @@
-export const onboardingFeature = {screens: {Onboarding: () => null}};
+import {OnboardingScreen} from './OnboardingScreen.js';
+
+export const onboardingFeature = {screens: {Onboarding: OnboardingScreen}};

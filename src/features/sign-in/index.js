@@ -1,1 +1,3 @@
-export const signInFeature = {screens: {Welcome: () => null}};
+import {WelcomeScreen} from './WelcomeScreen.js';
+
+export const signInFeature = {screens: {Welcome: WelcomeScreen}};

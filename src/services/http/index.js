@@ -19,6 +19,10 @@ const createClient = adapter => {
       if (response.status >= 400) {
         throw new ApiError(response);
       }
+      // The API serves no pages, so one must be a captive portal's.
+      if (/^text\/html/.test(response.headers['content-type'])) {
+        throw new ApiError();
+      }
       return response;
     },
     error => {
@@ -34,7 +38,7 @@ const send = config => axios.getAdapter(axios.defaults.adapter, config)(config);
 /** For the routes that need no session. */
 export const publicHttp = createClient(send);
 
-let refreshing = null;
+const refreshes = new Map();
 
 const refresh = async stale => {
   try {
@@ -51,27 +55,51 @@ const refresh = async stale => {
     }
     throw error;
   } finally {
-    refreshing = null;
+    refreshes.delete(stale);
   }
 };
 
+const sharedRefresh = stale => {
+  if (!refreshes.has(stale)) {
+    refreshes.set(stale, refresh(stale));
+  }
+  return refreshes.get(stale);
+};
+
+const paymentListeners = new Set();
+
+/** Calls back when the server refuses a request for want of a subscription. */
+export const onPaymentRequired = listener => {
+  paymentListeners.add(listener);
+  return () => paymentListeners.delete(listener);
+};
+
 const withSession = async request => {
-  const bearerOf = tokens => `Bearer ${tokens.accessToken}`;
   const tokens = currentTokens();
-  if (!tokens) {
-    throw new ApiError(SIGNED_OUT);
-  }
-  const response = await request(bearerOf(tokens));
-  if (response.status === 401 && currentTokens() === tokens) {
-    await (refreshing ??= refresh(tokens));
-  }
   // One account's request, and its reply, never pass to the next account.
-  if (currentTokens()?.userId !== tokens.userId) {
-    throw new ApiError(SIGNED_OUT);
+  const checkAccount = () => {
+    if (!tokens || currentTokens()?.userId !== tokens.userId) {
+      throw new ApiError(SIGNED_OUT);
+    }
+  };
+  const attempt = async () => {
+    checkAccount();
+    const response = await request(`Bearer ${currentTokens().accessToken}`);
+    checkAccount();
+    if (response.status === 402) {
+      paymentListeners.forEach(listener => listener());
+    }
+    return response;
+  };
+
+  const response = await attempt();
+  if (response.status !== 401) {
+    return response;
   }
-  return response.status === 401
-    ? request(bearerOf(currentTokens()))
-    : response;
+  if (currentTokens() === tokens) {
+    await sharedRefresh(tokens);
+  }
+  return attempt();
 };
 
 /** axios with the session's token. It rejects with an ApiError. */

@@ -1,0 +1,50 @@
+import {ScrollView, View} from 'react-native';
+import {makeStyles, radius, size} from '../theme/index.js';
+import {useBottomInset} from './Screen.js';
+
+/**
+ * An introduction over a white sheet, which scroll together so that a small
+ * phone, large text or the keyboard hides nothing. `grow` names the one that
+ * takes spare height.
+ */
+export const SheetPage = ({intro, grow = 'sheet', children, ...props}) => {
+  const styles = useStyles();
+  const paddingBottom = size.gap + useBottomInset();
+  return (
+    <ScrollView
+      bounces={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.grown}
+      {...props}>
+      <View style={[styles.intro, grow === 'intro' && styles.grown]}>
+        {intro}
+      </View>
+      <View
+        style={[
+          styles.sheet,
+          grow === 'sheet' && styles.grown,
+          {paddingBottom},
+        ]}>
+        {children}
+      </View>
+    </ScrollView>
+  );
+};
+
+const useStyles = makeStyles(colors => ({
+  grown: {flexGrow: 1},
+  intro: {
+    justifyContent: 'center',
+    gap: size.gap,
+    paddingHorizontal: size.gutter,
+    paddingBottom: size.gutter,
+  },
+  sheet: {
+    gap: 14,
+    paddingTop: 24,
+    paddingHorizontal: size.gutter,
+    backgroundColor: colors.card,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+  },
+}));
