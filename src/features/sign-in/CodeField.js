@@ -33,7 +33,7 @@ export const CodeField = ({code, isWrong, onChange}) => {
         ))}
       </Row>
       <TextInput
-        aria-label="6-digit code"
+        aria-label="Six-digit code"
         aria-invalid={isWrong}
         autoFocus
         caretHidden
