@@ -1,4 +1,19 @@
-export const phrasebookFeature = {};
-export const StarButton = () => null;
-export const useIsStarred = () => false;
-export const useStarCount = () => 0;
+import {closeStudy, openStudy} from '../../services/study/index.js';
+import {watchStarredIds} from '../../services/study/stars.js';
+import {startSync} from '../../services/sync/index.js';
+
+export {useIsStarred, useStarCount} from './starActions.js';
+export {StarButton} from './StarButton.js';
+export {SyncStatus} from './SyncStatus.js';
+
+export const phrasebookFeature = {
+  onAccountOpen: async user => {
+    const store = await openStudy(user.id);
+    const stops = [
+      await watchStarredIds(user.id),
+      await startSync(store),
+      closeStudy,
+    ];
+    return () => stops.forEach(stop => stop());
+  },
+};

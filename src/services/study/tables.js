@@ -1,5 +1,5 @@
 // Columns are named as the records' fields are. Times are ISO text in UTC, which
-// sorts as time does; `word` and `details` are JSON.
+// sorts as time does; `word`, `details` and `record` are JSON.
 export const STUDY_TABLES = `
   CREATE TABLE stars (
     user_id TEXT NOT NULL,
@@ -73,7 +73,7 @@ export const STUDY_TABLES = `
 
   CREATE TABLE sync_state (
     user_id TEXT PRIMARY KEY,
-    cursor TEXT NOT NULL DEFAULT '0',
-    skewMs INTEGER,
+    cursor TEXT NOT NULL,
+    skewMs INTEGER NOT NULL,
     syncedAt INTEGER
   );`;

@@ -1,0 +1,62 @@
+import {LIST_ENTITIES} from './sync.entities.js';
+
+const READERS = {bigint: Number, timestamptz: time => time.toISOString()};
+
+/**
+ * Reads and writes a list's records thousands at a time, which a repository, with
+ * a parameter for each value, can't do in one statement.
+ */
+const tableOf = ({options: {tableName, columns: allColumns}}) => {
+  const {userId, revision, ...recordColumns} = allColumns;
+  const columns = Object.entries(recordColumns).map(([field, column]) => ({
+    field,
+    name: field,
+    ...column,
+  }));
+  const names = columns.map(column => column.name);
+  const select = `SELECT revision, ${names} FROM ${tableName} WHERE user_id = $1`;
+  const upsert = `
+    INSERT INTO ${tableName} (user_id, revision, ${names})
+    SELECT $1, * FROM json_to_recordset($2) AS pushed (
+      revision bigint, ${columns.map(({field, type}) => `"${field}" ${type}`)}
+    )
+    ON CONFLICT (user_id, ${columns.find(column => column.primary).name})
+    DO UPDATE SET ${['revision', ...names].map(name => `${name} = excluded.${name}`)}`;
+
+  const recordOf = row => {
+    const record = {};
+    for (const {field, name, type} of columns) {
+      if (row[name] !== null) {
+        record[field] = READERS[type]?.(row[name]) ?? row[name];
+      }
+    }
+    return record;
+  };
+
+  return {
+    find: async (manager, owner, field, values) => {
+      const {name} = columns.find(column => column.field === field);
+      const sql = `${select} AND ${name} = ANY($2)`;
+      return (await manager.query(sql, [owner, values])).map(recordOf);
+    },
+
+    readBetween: async (manager, owner, {after, to, limit}) => {
+      const rows = await manager.query(
+        `${select} AND revision > $2 AND revision <= $3 ORDER BY revision LIMIT $4`,
+        [owner, after, to, limit],
+      );
+      return rows.map(row => ({revision: row.revision, record: recordOf(row)}));
+    },
+
+    /** Each record carries its new `revision`. */
+    write: (manager, owner, records) =>
+      manager.query(upsert, [owner, JSON.stringify(records)]),
+  };
+};
+
+export const RECORD_TABLES = Object.fromEntries(
+  Object.entries(LIST_ENTITIES).map(([list, entity]) => [
+    list,
+    tableOf(entity),
+  ]),
+);

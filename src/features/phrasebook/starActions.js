@@ -1,0 +1,32 @@
+import {lightTap} from '../../services/haptics.js';
+import {
+  restoreStar,
+  starWords,
+  unstar,
+  useStarredIds,
+} from '../../services/study/stars.js';
+import {showToast} from '../../store/toast.js';
+
+export const useIsStarred = id => useStarredIds(state => state.ids.has(id));
+
+export const useStarCount = () => useStarredIds(state => state.ids.size);
+
+const warnOfFailure = () =>
+  showToast("Couldn't save that. Free some space and try again.");
+
+export const addStar = word => {
+  lightTap();
+  return starWords([word]).catch(warnOfFailure);
+};
+
+export const removeStar = entryId => {
+  lightTap();
+  return unstar(entryId).then(
+    () =>
+      showToast('Removed from your phrasebook', {
+        title: 'Undo',
+        onPress: () => restoreStar(entryId).catch(warnOfFailure),
+      }),
+    warnOfFailure,
+  );
+};
