@@ -1,0 +1,53 @@
+import {mkdirSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
+import path from 'node:path';
+import Database from 'better-sqlite3';
+import {PACK_FORMAT_VERSION} from '../core/pack/format.js';
+import {writeAudio} from './audio/index.js';
+import {compile} from './compile.js';
+import {writeSearchIndex} from './search-index/index.js';
+import {sha256} from './sha256.js';
+import {creditsFor} from './sources/credits.js';
+import {publishPack} from './write/publish.js';
+import {writeMeta, writeTables} from './write/tables.js';
+
+const fill = async (database, {sources, voice, cacheDirectory, log}) => {
+  log('Merging words and linking examples');
+  const {entries, sentences} = compile(sources);
+  writeTables(database, {entries, sentences});
+
+  log(`Indexing ${entries.length.toLocaleString('en')} entries`);
+  await writeSearchIndex(database, {entries, sentences});
+
+  log('Encoding audio');
+  await writeAudio(database, {entries, voice, cacheDirectory});
+
+  writeMeta(database, {
+    formatVersion: PACK_FORMAT_VERSION,
+    entries: entries.length,
+    credits: [...creditsFor(sources.creditIds), ...voice.credits],
+    notices: sources.notices,
+  });
+};
+
+/**
+ * Builds a pack and makes it the current one of `directory`. Nothing depends on
+ * the time or the machine, and the version is taken from the contents.
+ */
+export const buildPack = async ({directory, log = () => {}, ...inputs}) => {
+  mkdirSync(directory, {recursive: true});
+  const workspace = mkdtempSync(path.join(directory, '.building-'));
+  const file = path.join(workspace, 'pack');
+  const database = new Database(file);
+  try {
+    database.pragma('journal_mode = MEMORY');
+    await fill(database, {...inputs, log});
+    database.exec('VACUUM');
+    const version = `${inputs.sources.cedict.date}-${sha256(readFileSync(file)).slice(0, 10)}`;
+    writeMeta(database, {version});
+    database.close();
+    return publishPack(file, {directory, version});
+  } finally {
+    database.close();
+    rmSync(workspace, {recursive: true, force: true});
+  }
+};

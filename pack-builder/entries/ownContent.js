@@ -1,0 +1,126 @@
+import {bestOf, bySimplified, unique} from '../collections.js';
+import {rejectLines} from '../readers/content.js';
+import {createEntry} from './createEntry.js';
+import {LABEL_OF_REGISTER} from './labels.js';
+
+// From about three uses in a million words, a word is more than a dish or a sign.
+const EVERYDAY_FREQUENCY = 350;
+const SLANG_LABELS = ['slang', 'Internet slang', 'neologism', 'vulgar'];
+
+/** The entries that a line of content can mean. */
+export const entriesReadAs = (row, spellings) => {
+  const all = (spellings.get(row.simplified) ?? []).filter(
+    entry => entry.reading.toLowerCase() === row.pinyin.toLowerCase(),
+  );
+  const exact = all.filter(entry => entry.reading === row.pinyin);
+  return exact.length > 0 ? exact : all;
+};
+
+const isSlangFirstOfAll = ({senses}) =>
+  senses.length === 0 ||
+  senses[0].labels.some(label => SLANG_LABELS.includes(label));
+
+const addSlang = (entry, row) => {
+  const sense = {
+    text: row.meaning,
+    labels: [LABEL_OF_REGISTER[row.register]].filter(Boolean),
+    sensitive: row.sensitive === 'yes',
+  };
+  if (isSlangFirstOfAll(entry) || entry.senses.every(({pointer}) => pointer)) {
+    entry.senses.unshift(sense);
+  } else {
+    entry.senses.push({...sense, isSideSense: true});
+  }
+};
+
+const addGlossary = (entry, english, frequencies) => {
+  const isEveryday = frequencies.get(entry.simplified) >= EVERYDAY_FREQUENCY;
+  if (entry.senses.length === 0 || !(isEveryday || isSlangFirstOfAll(entry))) {
+    const others = entry.senses.filter(
+      ({text}) => text.toLowerCase() !== english.toLowerCase(),
+    );
+    entry.senses = [{text: english, labels: [], sensitive: false}, ...others];
+  }
+};
+
+const inLowerCase = sign =>
+  sign.replace(/^(?!Wi-Fi|Chin)[A-Z](?=[a-z])/, letter => letter.toLowerCase());
+
+/** Adds our slang, dishes and signs, and marks the readings that our content prefers. */
+export const withOwnContent = (
+  dictionaryEntries,
+  {content, writtenFrequencies},
+) => {
+  const entries = [...dictionaryEntries];
+  const spellings = bySimplified(entries);
+  const problems = [];
+
+  const findOrCreate = row => {
+    const {simplified, traditional, pinyin: reading} = row;
+    let entry = bestOf(entriesReadAs(row, spellings), found =>
+      Number(found.traditional === traditional),
+    );
+    if (!entry) {
+      entry = createEntry({
+        simplified,
+        traditional,
+        reading,
+        definitions: [],
+        isName: false,
+        source: 'cidou',
+      });
+      entries.push(entry);
+      spellings.set(simplified, [...(spellings.get(simplified) ?? []), entry]);
+    }
+    entry.isOwnContent = true;
+    return entry;
+  };
+  const mustFind = row => {
+    const found = entriesReadAs(row, spellings).filter(
+      entry => !row.traditional || entry.traditional === row.traditional,
+    );
+    if (found.length === 0) {
+      const known = (spellings.get(row.simplified) ?? []).map(
+        e => `${e.traditional} ${e.reading}`,
+      );
+      const hint =
+        known.length > 0 ? `; there is ${unique(known).join(', ')}` : '';
+      problems.push({
+        row,
+        problem: `${row.simplified} ${row.pinyin} is no entry${hint}`,
+      });
+    }
+    return found;
+  };
+  const prefer = (rows, preference) =>
+    rows.flatMap(mustFind).forEach(entry => Object.assign(entry, {preference}));
+
+  content.slang.forEach(row => addSlang(findOrCreate(row), row));
+  for (const [rows, asGloss] of [
+    [content.dishes, String],
+    [content.signs, inLowerCase],
+  ]) {
+    for (const row of rows) {
+      const entry = findOrCreate(row);
+      addGlossary(entry, asGloss(row.english), writtenFrequencies);
+      entry.glossary ??= row.english;
+    }
+  }
+  content.glosses.forEach(mustFind);
+  // An example may be for a word that only the downloaded sources have.
+  prefer(
+    content.examples.filter(row => spellings.has(row.simplified)),
+    1,
+  );
+  prefer(content.readings, 2);
+  rejectLines(problems);
+  return entries;
+};
+
+/** Gives each learner's gloss to the commonest entry with that reading. */
+export const applyGlosses = (rankedEntries, rows) => {
+  const spellings = bySimplified(rankedEntries);
+  for (const row of rows) {
+    entriesReadAs(row, spellings)[0].gloss = row.gloss;
+  }
+};

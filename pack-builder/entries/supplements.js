@@ -1,0 +1,74 @@
+import {
+  capitalize,
+  numberedReading,
+  parseSyllable,
+} from '../../core/pinyin/index.js';
+import {createEntry} from './createEntry.js';
+import {createReadingGenerator} from './generateReading.js';
+import {fromTraditional, toSimplified, toTraditional} from './scripts.js';
+
+// Characters beyond the basic block and extension A are missing from phones' fonts.
+const HEADWORD = /^[〇\u3400-\u9fff]+(，[\u3400-\u9fff]+)*$/;
+
+const fits = (reading, simplified) =>
+  reading?.split(' ').filter(parseSyllable).length ===
+  simplified.replaceAll('，', '').length;
+
+const simplifiedOf = ({simplified, traditional}) =>
+  traditional
+    ? (simplified ?? fromTraditional(traditional))
+    : toSimplified(simplified);
+
+/** 慢慢地 and 美丽的 are a known word and a particle, not words of their own. */
+const isInflected = (simplified, {definitions}, taken) =>
+  taken.has(simplified.slice(0, -1)) &&
+  (/..的$/.test(simplified) ||
+    (simplified.endsWith('地') && /ly\b/.test(definitions[0])));
+
+/** Entries for the records whose headword no better source has, in either script. */
+export const supplementaryEntries = (records, knownEntries) => {
+  if (records.length === 0) {
+    return [];
+  }
+  const generateReading = createReadingGenerator(knownEntries);
+  const taken = new Set(
+    knownEntries.flatMap(e => [e.simplified, e.traditional, ...e.variants]),
+  );
+
+  const withReading = record => {
+    const given =
+      record.reading ?? (record.pinyin && numberedReading(record.pinyin));
+    if (fits(given, record.simplified)) {
+      return createEntry(record, given);
+    }
+    const generated = generateReading(record.traditional);
+    return (
+      generated &&
+      createEntry(
+        {...record, reading: undefined, pinyin: undefined},
+        record.isName ? capitalize(generated) : generated,
+      )
+    );
+  };
+
+  return records.flatMap(record => {
+    if (taken.has(record.simplified) || taken.has(record.traditional)) {
+      return [];
+    }
+    const simplified = simplifiedOf(record);
+    if (
+      taken.has(simplified) ||
+      !HEADWORD.test(simplified) ||
+      isInflected(simplified, record, taken)
+    ) {
+      return [];
+    }
+    const traditional = record.traditional ?? toTraditional(simplified);
+    const entry = withReading({...record, simplified, traditional});
+    if (!entry?.senses.length) {
+      return [];
+    }
+    taken.add(simplified).add(traditional);
+    return entry;
+  });
+};

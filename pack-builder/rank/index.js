@@ -1,0 +1,102 @@
+import {addTo, bySimplified} from '../collections.js';
+import {isAllHanzi} from '../entries/scripts.js';
+import {createEverydayScore, hasOnlyRareSenses} from './everyday.js';
+
+// Frequencies are 100 * log10(uses in a billion words).
+const OTHER_READING_PENALTY = 250;
+const WRITTEN_ONLY_PENALTY = 50;
+const HSK_FLOOR = 300;
+const OWN_CONTENT_FLOOR = 250;
+// The lists count "A" or "88" mostly where they are not Chinese words.
+const NOT_HANZI_CEILING = 300;
+const TELLING_USES = 3;
+
+const byRank = (a, b) =>
+  a.lastResort - b.lastResort ||
+  b.frequency - a.frequency ||
+  a.readingOrder - b.readingOrder;
+
+// The sort is stable, so ties keep the order of the sources: the best first.
+const inRankOrder = entries =>
+  entries
+    .toSorted(byRank)
+    .map((entry, index) => Object.assign(entry, {frequencyRank: index + 1}));
+
+const frequencyOf = (
+  entry,
+  {spokenFrequencies, writtenFrequencies, hskLevels},
+) => {
+  const {simplified} = entry;
+  const penalty = spokenFrequencies.size > 0 ? WRITTEN_ONLY_PENALTY : 0;
+  const listed =
+    spokenFrequencies.get(simplified) ??
+    (writtenFrequencies.get(simplified) ?? 0) - penalty;
+  return Math.max(
+    isAllHanzi(simplified) ? listed : Math.min(listed, NOT_HANZI_CEILING),
+    hskLevels.has(simplified) ? HSK_FLOOR : 0,
+    entry.isOwnContent ? OWN_CONTENT_FLOOR : 0,
+  );
+};
+
+const kindOf = entry => {
+  if (entry.hskLevel) {
+    return 'word';
+  }
+  if (entry.isName) {
+    return 'name';
+  }
+  return entry.everyday && !entry.lastResort && !hasOnlyRareSenses(entry)
+    ? 'word'
+    : 'rare';
+};
+
+/** Sorts entries by frequency. A spelling's frequency and level go to its everyday reading. */
+export const rankEntries = (entries, sources) => {
+  const scoreOf = createEverydayScore(entries, sources.writtenFrequencies);
+  for (const [simplified, group] of bySimplified(entries)) {
+    group.sort((a, b) => scoreOf(b) - scoreOf(a));
+    const frequency = frequencyOf(group[0], sources);
+    group.forEach((entry, index) => {
+      entry.readingOrder = index;
+      entry.everyday = index === 0;
+      entry.frequency = entry.everyday
+        ? frequency
+        : Math.max(0, frequency - OTHER_READING_PENALTY);
+      entry.hskLevel =
+        (entry.everyday && sources.hskLevels.get(simplified)) || null;
+      entry.kind = kindOf(entry);
+    });
+  }
+  return inRankOrder(entries);
+};
+
+/**
+ * Corrects the ranks by use in sentences, which shows the second readings that
+ * are common (得 děi, 长 zhǎng) and the spoken words that written lists rate low.
+ */
+export const rerankByUse = (entries, sentences) => {
+  const uses = new Map();
+  const words = sentences
+    .flatMap(({tokens}) => tokens)
+    .filter(({entry}) => entry);
+  words.forEach(({entry}) => addTo(uses, entry));
+  const isTelling = entry =>
+    uses.get(entry) >= TELLING_USES && !entry.isName && !entry.lastResort;
+
+  for (const group of bySimplified(entries).values()) {
+    const [everyday, ...others] = group;
+    const total = group.reduce((sum, entry) => sum + (uses.get(entry) ?? 0), 0);
+    if (isTelling(everyday) && isAllHanzi(everyday.simplified)) {
+      const observed = 100 * Math.log10(((total - 1) / words.length) * 1e9);
+      everyday.frequency += Math.round(
+        Math.max(0, observed - everyday.frequency) / 2,
+      );
+    }
+    for (const other of others.filter(isTelling)) {
+      const share = Math.floor(100 * Math.log10(uses.get(other) / (total + 1)));
+      other.frequency = Math.max(other.frequency, everyday.frequency + share);
+      other.kind = hasOnlyRareSenses(other) ? 'rare' : 'word';
+    }
+  }
+  return inRankOrder(entries);
+};
