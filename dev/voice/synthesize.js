@@ -1,6 +1,8 @@
 import startEspeak from '@echogarden/espeak-ng-emscripten';
 
 const WIDEST_PITCH_RANGE = 100;
+// eSpeak gives 22,050 Hz. Played a little faster, it needs no resampling.
+const RATE = 24000;
 
 /** Speaks numbered pinyin syllables. */
 export const loadSounds = async syllables => {
@@ -13,7 +15,7 @@ export const loadSounds = async syllables => {
     synthesizer.synthesize(`${syllable}.`, part => void pcm.push(...part));
     return {
       samples: new Float32Array(pcm).map(sample => sample / 2 ** 15),
-      rate: synthesizer.get_samplerate(),
+      rate: RATE,
     };
   });
 };

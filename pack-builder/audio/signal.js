@@ -70,7 +70,7 @@ export const levelsOf = ({samples, rate}) => {
 const bestFit = (pattern, samples, around, reach) => {
   const last = Math.min(around + reach, samples.length - pattern.length);
   let best = {start: Math.max(0, last), score: -Infinity};
-  for (let start = Math.max(0, around - reach); start <= last; start++) {
+  for (let start = Math.max(0, around - reach); start <= last; start += 2) {
     let score = 0;
     for (let index = 0; index < pattern.length; index += 4) {
       score += pattern[index] * samples[start + index];
@@ -81,10 +81,11 @@ const bestFit = (pattern, samples, around, reach) => {
 };
 
 const blendInto = (target, at, source, overlap) => {
-  source.subarray(0, target.length - at).forEach((sample, index) => {
+  const length = Math.min(source.length, target.length - at);
+  for (let index = 0; index < length; index++) {
     const share = Math.min(1, index / overlap);
-    target[at + index] = target[at + index] * (1 - share) + sample * share;
-  });
+    target[at + index] += (source[index] - target[at + index]) * share;
+  }
 };
 
 // Longer than one period of a speaking voice, so that a fit is always in reach.
