@@ -1,5 +1,6 @@
 import {addTo} from '../collections.js';
 import {usualReading} from '../entries/generateReading.js';
+import {toTraditional} from '../entries/scripts.js';
 import {isOneCharacter} from '../entries/splitIntoWords.js';
 
 const RARE_LABELS = [
@@ -54,5 +55,6 @@ export const createEverydayScore = (entries, writtenFrequencies) => {
     100 * entry.isName -
     50 * entry.senses.every(sense => sense.pointer) +
     soundScore(entry) +
+    2 * (entry.traditional === toTraditional(entry.simplified)) +
     Math.min(entry.senses.length, 5) / 2;
 };
