@@ -1,2 +1,11 @@
-export const packDownloadFeature = {screens: {Download: () => null}};
-export const PackStrip = () => null;
+import {downloadWhileSignedIn, launchDownloader} from './downloader.js';
+import {DownloadScreen} from './DownloadScreen.js';
+
+export {PackSettings} from './PackSettings.js';
+export {PackStrip} from './PackStrip.js';
+
+export const packDownloadFeature = {
+  screens: {Download: DownloadScreen},
+  onLaunch: launchDownloader,
+  onAccountOpen: downloadWhileSignedIn,
+};

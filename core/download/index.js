@@ -1,0 +1,11 @@
+export {
+  chunkEnd,
+  chunkIndexes,
+  chunkSize,
+  chunkStart,
+  packEtag,
+  packId,
+} from './chunks.js';
+export {createDownloader} from './downloader.js';
+export {speedOf} from './speed.js';
+export {hasUpdate, phaseOf} from './state.js';

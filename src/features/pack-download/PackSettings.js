@@ -1,0 +1,70 @@
+import {useNavigation} from '@react-navigation/native';
+import {View} from 'react-native';
+import {hasUpdate} from '../../../core/download/index.js';
+import {Divider, ListRow} from '../../components/index.js';
+import {cancelDownload, deletePack} from './actions.js';
+import {formatPercent, formatSize, sizeOf} from './amounts.js';
+import {useStatus} from './useStatus.js';
+
+const installedRow = ({pack, phase}) => ({
+  icon: 'checkmark-circle-outline',
+  title: 'Installed',
+  detail:
+    `Version ${pack.installed.version}` +
+    (phase === 'installed' && hasUpdate(pack)
+      ? '. Update Cidou to get a newer one.'
+      : ''),
+  value: formatSize(pack.installed.sizeBytes),
+});
+
+const downloadRow = ({pack, brief, isUnderWay}) => ({
+  icon: 'cloud-download-outline',
+  title: pack.installed ? 'Update dictionary' : 'Download dictionary',
+  ...(isUnderWay
+    ? {detail: brief, value: formatPercent(pack)}
+    : {
+        detail: pack.installed
+          ? `Version ${pack.latest.version}`
+          : 'For lookup and audio with no signal',
+        value: sizeOf(pack) && formatSize(sizeOf(pack)),
+      }),
+});
+
+const CANCEL_ROW = {
+  icon: 'close-circle-outline',
+  title: 'Cancel download',
+  onPress: cancelDownload,
+  children: null,
+};
+
+const DELETE_ROW = {
+  icon: 'trash-outline',
+  title: 'Delete dictionary pack',
+  color: 'danger',
+  onPress: deletePack,
+  children: null,
+};
+
+/** The content of the dictionary's card in Settings. */
+export const PackSettings = () => {
+  const navigation = useNavigation();
+  const status = useStatus();
+  const {installed} = status.pack;
+  const rows = [
+    installed && installedRow(status),
+    status.phase !== 'installed' && downloadRow(status),
+    status.isUnderWay && CANCEL_ROW,
+    installed && DELETE_ROW,
+  ].filter(Boolean);
+
+  return (
+    <View>
+      {rows.map((row, place) => (
+        <View key={row.title}>
+          {place > 0 && <Divider />}
+          <ListRow onPress={() => navigation.navigate('Download')} {...row} />
+        </View>
+      ))}
+    </View>
+  );
+};
