@@ -2,6 +2,9 @@ import {registerRootComponent} from 'expo';
 import {browserPlatform} from '../../src/platform/browser/index.js';
 import {createDevApp} from './createDevApp.js';
 
+// The file adapters' contract test drives the real one through this.
+window.cidouPlatform = browserPlatform;
+
 registerRootComponent(
   createDevApp({
     platform: browserPlatform,
