@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {DAY_MS} from '../scheduler/schedule.js';
+import {DAY_MS} from '../access/durations.js';
 
 /** The device's calendar date at a time, as YYYY-MM-DD. */
 export const localDateOf = time => dayjs(time).format('YYYY-MM-DD');

@@ -6,6 +6,14 @@ export const LEVEL_THRESHOLDS = [150, 300, 600, 1200, 2500, 5000];
 
 export const isKnownInterval = days => days >= KNOWN_INTERVAL_DAYS;
 
+/** 'new', 'learning' or 'known', from the interval of a word's card if it has one. */
+export const stageOf = intervalDays => {
+  if (!intervalDays) {
+    return 'new';
+  }
+  return isKnownInterval(intervalDays) ? 'known' : 'learning';
+};
+
 /** The number of thresholds reached, and at least 1. */
 export const levelOf = knownCount =>
   Math.max(1, LEVEL_THRESHOLDS.filter(words => knownCount >= words).length);

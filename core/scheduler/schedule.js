@@ -1,8 +1,9 @@
+import {DAY_MS} from '../access/durations.js';
+
 export const GRADES = ['again', 'hard', 'good', 'easy'];
 export const KNOWN_INTERVAL_DAYS = 21;
 export const MAX_INTERVAL_DAYS = 36_500;
 export const MIN_EASE = 1.3;
-export const DAY_MS = 86_400_000;
 
 const STARTING_EASE = 2.5;
 const AGAIN_DAYS = 10 / (24 * 60);

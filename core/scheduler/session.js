@@ -13,6 +13,7 @@ export const startSession = (id, questions) => ({
   id,
   queue: questions,
   total: questions.length,
+  finished: 0,
   answers: [],
   lastMove: null,
 });
@@ -36,7 +37,12 @@ const withRipeCardFirst = (queue, now) => {
 
 const move = (before, changes, saved) => ({
   ...saved,
-  session: {...before, ...changes, lastMove: {before, ...saved}},
+  session: {
+    ...before,
+    ...changes,
+    finished: before.total - changes.queue.length,
+    lastMove: {before, ...saved},
+  },
 });
 
 /** `answer` is a grade or 'known'. */
@@ -88,6 +94,9 @@ export const withoutListening = session => ({
     ),
   },
 });
+
+/** Leaves the remaining cards for another time. */
+export const endEarly = session => ({session: {...session, queue: []}});
 
 export const summaryOf = ({answers}) => {
   const missed = answers.filter(({log}) => !isCorrect(log));

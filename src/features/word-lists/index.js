@@ -1,1 +1,6 @@
-export const wordListsFeature = {};
+import {WordListScreen} from './WordListScreen.js';
+import {WordListsScreen} from './WordListsScreen.js';
+
+export const wordListsFeature = {
+  screens: {WordLists: WordListsScreen, WordList: WordListScreen},
+};

@@ -1,0 +1,48 @@
+import {useNavigation} from '@react-navigation/native';
+import {hskTitle, ListRow} from '../../components/index.js';
+import {RowsCard} from '../../components/RowsCard.js';
+import {useSettings} from '../../store/settings.js';
+import {SyncStatus} from '../phrasebook/index.js';
+import {useAccess} from '../subscription/index.js';
+
+const PHASES = {
+  trial: 'Trial',
+  active: 'Active',
+  grace: 'Active',
+  expired: 'Ended',
+};
+
+const LinkRow = ({route, title = route, ...props}) => {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={title}
+      onPress={() => navigation.navigate(route)}
+      {...props}
+    />
+  );
+};
+
+export const MeLinks = ({starCount}) => {
+  const hskLevel = useSettings(state => state.studyHskLevel);
+  const {phase} = useAccess();
+  return (
+    <RowsCard>
+      <LinkRow icon="star-outline" route="Phrasebook" value={starCount} />
+      <LinkRow
+        icon="library-outline"
+        route="WordLists"
+        title="Word lists"
+        value={hskLevel && hskTitle(hskLevel)}
+      />
+      <LinkRow icon="people-outline" route="Partners" />
+      <LinkRow icon="person-circle-outline" route="Profile" />
+      <LinkRow
+        icon="ribbon-outline"
+        route="Subscription"
+        value={PHASES[phase]}
+      />
+      <SyncStatus />
+    </RowsCard>
+  );
+};
