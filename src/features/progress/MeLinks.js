@@ -5,13 +5,6 @@ import {useSettings} from '../../store/settings.js';
 import {SyncStatus} from '../phrasebook/index.js';
 import {useAccess} from '../subscription/index.js';
 
-const PHASES = {
-  trial: 'Trial',
-  active: 'Active',
-  grace: 'Active',
-  expired: 'Ended',
-};
-
 const LinkRow = ({route, title = route, ...props}) => {
   const navigation = useNavigation();
   return (
@@ -25,7 +18,7 @@ const LinkRow = ({route, title = route, ...props}) => {
 
 export const MeLinks = ({starCount}) => {
   const hskLevel = useSettings(state => state.studyHskLevel);
-  const {phase} = useAccess();
+  const access = useAccess();
   return (
     <RowsCard>
       <LinkRow icon="star-outline" route="Phrasebook" value={starCount} />
@@ -40,7 +33,7 @@ export const MeLinks = ({starCount}) => {
       <LinkRow
         icon="ribbon-outline"
         route="Subscription"
-        value={PHASES[phase]}
+        value={access.label}
       />
       <SyncStatus />
     </RowsCard>
