@@ -1,6 +1,7 @@
 import {networkInterfaces} from 'node:os';
 import {readSettings} from '../../server/config/settings.js';
 import {createServer} from '../../server/createServer.js';
+import {DownloadFaultsModule} from '../download/downloadFaults.module.js';
 import {createDevLanguageModel} from '../languageModel.js';
 import {createDevOcr} from '../ocr.js';
 import {DevModule} from './dev.module.js';
@@ -39,7 +40,7 @@ export const startDevServer = async (env, parts = {}) => {
     languageModel:
       parts.languageModel ?? (await createDevLanguageModel(settings)),
     ocr: parts.ocr ?? (await createDevOcr(settings)),
-    modules: [DevModule.of({state, getApp: () => app})],
+    modules: [DevModule.of({state, getApp: () => app}), DownloadFaultsModule],
     ...parts,
   });
   await app.listen(settings.port, settings.host);

@@ -37,4 +37,4 @@ export const Chips = ({options, chosen, onPress}) => {
   );
 };
 
-const styles = StyleSheet.create({section: {gap: 2}, chips: {rowGap: 0}});
+const styles = StyleSheet.create({section: {gap: 4}, chips: {rowGap: 0}});

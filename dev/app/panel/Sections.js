@@ -5,6 +5,7 @@ import {copyText} from '../../../src/services/clipboard.js';
 import {publicHttp} from '../../../src/services/http/index.js';
 import {endSession, startSession} from '../../../src/services/session.js';
 import {advanceDays, devClock, useDevClock} from '../devClock.js';
+import {DownloadFaults} from '../DownloadFaults.js';
 import {Chips, Section} from './Section.js';
 import {StoreSections} from './StoreSections.js';
 
@@ -61,6 +62,9 @@ export const Sections = ({status: {codes, subscription, run}, onSignedIn}) => {
       </Section>
       <Time run={run} />
       <StoreSections subscription={subscription} run={run} />
+      <Section title="Dictionary download">
+        <DownloadFaults />
+      </Section>
     </>
   );
 };

@@ -29,13 +29,13 @@ export const TrialChip = () => {
 
 const handleDismiss = () => useSubscription.setState({isNoticeDismissed: true});
 
-export const TrialNotice = ({style}) => {
+export const TrialNotice = () => {
   const navigation = useNavigation();
   const {isEnding, daysLeft} = useAccess();
   const isDismissed = useSubscription(state => state.isNoticeDismissed);
   if (!isEnding || isDismissed) return null;
   return (
-    <Tile fill="sun" style={[styles.notice, style]}>
+    <Tile fill="sun" style={styles.notice}>
       <Icon name="hourglass-outline" color="onFill" />
       <Touchable
         style={styles.texts}
@@ -61,6 +61,8 @@ export const TrialNotice = ({style}) => {
 const styles = StyleSheet.create({
   chip: {minHeight: size.target, justifyContent: 'center'},
   notice: {
+    marginHorizontal: size.gutter,
+    marginBottom: 12,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

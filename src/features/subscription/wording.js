@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import {countOf} from '../../../core/countOf.js';
 
 export const PLAN_WORDS = {
   annual: {title: 'Annual', period: 'year'},
@@ -13,5 +14,13 @@ export const describePrice = ({id, price, currency}) =>
 
 export const formatDate = time => dayjs(time).format('D MMM YYYY');
 
-export const describeDaysLeft = days =>
-  days === 1 ? '1 day left' : `${days} days left`;
+export const describeDaysLeft = days => `${countOf(days, 'day')} left`;
+
+export const describeAchievements = ({starCount, knownCount, streak}) => {
+  const parts = [
+    starCount > 0 && countOf(starCount, 'starred word'),
+    knownCount > 0 && countOf(knownCount, 'known word'),
+    streak > 1 && `${streak} days in a row`,
+  ].filter(Boolean);
+  return parts.length > 0 && `Your progress is safe: ${parts.join(', ')}.`;
+};

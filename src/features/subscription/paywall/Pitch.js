@@ -1,8 +1,9 @@
 import {StyleSheet} from 'react-native';
 import {FREE_ENTRIES} from '../../../../core/access/index.js';
 import {BeanMark, Row, Text} from '../../../components/index.js';
+import {useAchievements} from '../../../services/study/achievements.js';
 import {useAccess} from '../state/store.js';
-import {useAchievements} from './useAchievements.js';
+import {describeAchievements} from '../wording.js';
 
 const TITLES = {
   entry: 'Subscribe to open every entry',
@@ -24,7 +25,7 @@ export const Pitch = ({feature}) => {
   const sentences = [
     describeAccess(useAccess()),
     feature === 'entry' && `Your last ${FREE_ENTRIES} entries stay open.`,
-    useAchievements(),
+    describeAchievements(useAchievements()),
   ];
   return (
     <>
