@@ -8,7 +8,7 @@ const blamesTheBody = error =>
   error.status === 413 || (error.status === 400 && Boolean(error.code));
 
 const pushBatch = async (parts, batch) => {
-  const {queue, api, utcOffsetMinutes} = parts;
+  const {store, api, utcOffsetMinutes} = parts;
   const lists = emptyLists();
   const places = batch.map(
     ({list, record}) => `${list} ${lists[list].push(record) - 1}`,
@@ -32,7 +32,7 @@ const pushBatch = async (parts, batch) => {
     }
     reasons = new Map([[places[0], error.message]]);
   }
-  await queue.settle(
+  await store.queue.settle(
     batch.map(({position}, index) => ({
       position,
       refusal: reasons.get(places[index]),
@@ -41,9 +41,9 @@ const pushBatch = async (parts, batch) => {
 };
 
 /** Sends all that waits. A row leaves the queue only once the server has answered for it. */
-export const pushChanges = async parts => {
+const pushChanges = async parts => {
   for (;;) {
-    const batch = await parts.queue.next(PUSH_SIZE);
+    const batch = await parts.store.queue.next(PUSH_SIZE);
     if (batch.length === 0) {
       return;
     }
@@ -52,7 +52,7 @@ export const pushChanges = async parts => {
 };
 
 /** Fetches every page after the store's cursor. */
-export const pullChanges = async ({store, api, clock, utcOffsetMinutes}) => {
+const pullChanges = async ({store, api, clock, utcOffsetMinutes}) => {
   for (let hasMore = true; hasMore;) {
     const {cursor, skewMs} = store.syncState();
     const sentAt = clock.now();
@@ -67,4 +67,21 @@ export const pullChanges = async ({store, api, clock, utcOffsetMinutes}) => {
     );
     hasMore = page.hasMore;
   }
+};
+
+/**
+ * One sync of `{store, api, clock, utcOffsetMinutes}`. The pull comes first since
+ * it tells the time, which lets the store correct a wrong clock's stamps unsent.
+ */
+export const exchange = async parts => {
+  try {
+    await pullChanges(parts);
+  } catch (error) {
+    // A page that can't be read or saved is no reason to hold reviews back.
+    if (!error.isNetwork) {
+      await pushChanges(parts);
+    }
+    throw error;
+  }
+  await pushChanges(parts);
 };

@@ -1,5 +1,5 @@
 import dayjs from 'dayjs';
-import {countOf} from './countOf.js';
+import {countOf} from '../../../core/countOf.js';
 
 const lastSyncOf = (syncedAt, now) => {
   if (syncedAt === null) {

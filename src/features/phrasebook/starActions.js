@@ -19,14 +19,18 @@ export const addStar = word => {
   return starWords([word]).catch(warnOfFailure);
 };
 
-export const removeStar = entryId => {
+/** Unstars with an offer to undo. Resolves to whether that was saved. */
+export const removeStar = async entryId => {
   lightTap();
-  return unstar(entryId).then(
-    () =>
-      showToast('Removed from your phrasebook', {
-        title: 'Undo',
-        onPress: () => restoreStar(entryId).catch(warnOfFailure),
-      }),
-    warnOfFailure,
-  );
+  try {
+    await unstar(entryId);
+  } catch {
+    warnOfFailure();
+    return false;
+  }
+  showToast('Removed from your phrasebook', {
+    title: 'Undo',
+    onPress: () => restoreStar(entryId).catch(warnOfFailure),
+  });
+  return true;
 };

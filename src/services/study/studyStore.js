@@ -2,7 +2,7 @@ import {snapshotOf, STAMPED_LISTS} from '../../../core/sync/index.js';
 import {adoptDays, appendLogs} from './logs.js';
 import {enqueue, enqueueEverything, queueOf} from './queue.js';
 import {writeRecords} from './rows.js';
-import {adoptVersions, stampVersions} from './versions.js';
+import {adoptVersions, clampUnsent, stampVersions} from './versions.js';
 
 const NEVER_SYNCED = {cursor: '0', skewMs: 0, syncedAt: null};
 
@@ -68,6 +68,7 @@ export const openStudyStore = async ({
         await enqueueEverything(tx, userId);
       }
       for (const list of STAMPED_LISTS) {
+        await clampUnsent(tx, userId, list, clock.now() + skewMs);
         counts[list] = await adoptVersions(tx, userId, list, page[list]);
       }
       unannouncedLogs += await appendLogs(tx, userId, page.reviewLogs);
@@ -78,6 +79,8 @@ export const openStudyStore = async ({
         skewMs,
         syncedAt,
       ]);
+      // A save that waits behind this transaction must already have the new skew.
+      state = {...state, skewMs};
     });
     state = {cursor, skewMs, syncedAt};
     // Screens would otherwise read everything again for each page of a long history.

@@ -1,9 +1,12 @@
 import {
+  clampStamps,
   compareVersions,
   DEFAULTS,
   nextStamp,
   snapshotOf,
+  STAMP_TOLERANCE_MS,
 } from '../../../core/sync/index.js';
+import {enqueue} from './queue.js';
 import {recordOf, writeRecords} from './rows.js';
 
 const idsOf = records => JSON.stringify(records.map(each => each.entryId));
@@ -22,8 +25,7 @@ export const stampVersions = async (tx, userId, list, changes, now) => {
     const word = change.word ? snapshotOf(change.word) : before?.word;
     const record = {...DEFAULTS[list], ...change, updatedAt, word};
     if (list === 'stars') {
-      record.createdAt ??=
-        before?.deleted === false ? before.createdAt : updatedAt;
+      record.createdAt ??= before?.createdAt ?? updatedAt;
     }
     return record;
   });
@@ -51,4 +53,21 @@ export const adoptVersions = async (tx, userId, list, records) => {
     return !ours || compareVersions(record, ours) > 0;
   });
   return writeRecords(tx, userId, list, adopted);
+};
+
+/**
+ * Brings unsent stamps back from the future. The server would too, but anew at
+ * each repeat of a request, which could then win over a later change.
+ */
+export const clampUnsent = async (tx, userId, list, now) => {
+  const rows = await tx.all(
+    `SELECT record FROM sync_queue
+     WHERE user_id = ? AND list = ? AND record ->> 'updatedAt' > ?`,
+    [userId, list, new Date(now + STAMP_TOLERANCE_MS).toISOString()],
+  );
+  if (rows.length > 0) {
+    const records = rows.map(row => clampStamps(JSON.parse(row.record), now));
+    await writeRecords(tx, userId, list, records);
+    await enqueue(tx, userId, {[list]: records});
+  }
 };

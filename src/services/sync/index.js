@@ -1,9 +1,5 @@
 import dayjs from 'dayjs';
-import {
-  createSyncLoop,
-  pullChanges,
-  pushChanges,
-} from '../../../core/sync/index.js';
+import {createSyncLoop, exchange} from '../../../core/sync/index.js';
 import {now} from '../../config/outside.js';
 import {createAccountStore} from '../../store/accountStore.js';
 import {createSyncApi} from '../api/sync.js';
@@ -54,9 +50,7 @@ export const startSync = async store => {
     const utcOffsetMinutes = dayjs(now()).utcOffset();
     try {
       await report({isSyncing: true});
-      await pushChanges({queue: store.queue, api, utcOffsetMinutes});
-      await report();
-      await pullChanges({store, api, clock: {now}, utcOffsetMinutes});
+      await exchange({store, api, clock: {now}, utcOffsetMinutes});
       await report({isSyncing: false, error: null});
     } catch (error) {
       await report({isSyncing: false, error});

@@ -1,0 +1,94 @@
+import {hasHanzi} from '../segmentation/index.js';
+import {readCell} from './cell.js';
+import {countTitles, isHeaderRow} from './headings.js';
+import {checkRowCount, checkSize, notText} from './limits.js';
+import {readTable} from './table.js';
+
+const LONGEST_WORD = 12;
+
+const ONLY_HANZI = /^[\p{Script=Han}、]*$/u;
+
+const filled = cells => cells.filter(Boolean);
+
+// A column of lessons repeats itself, and one of examples runs long.
+const headwordColumnOf = rows => {
+  const columns = [];
+  for (const {cells} of rows) {
+    cells.forEach((cell, at) => {
+      if (hasHanzi(cell)) {
+        (columns[at] ??= new Set()).add(cell);
+      }
+    });
+  }
+  const scores = columns.map(
+    cells =>
+      cells.size + [...cells].filter(c => c.length <= LONGEST_WORD).length,
+  );
+  const best = scores.reduce((most, score) => Math.max(most, score), 0);
+  return Math.max(
+    0,
+    scores.findIndex(score => score >= best * 0.7),
+  );
+};
+
+const textOf = row => filled(row.cells).join(' · ');
+
+const itemOf = (row, column) => {
+  const {line, cells} = row;
+  const at = [
+    hasHanzi(cells[column] ?? '') || /^\w+$/.test(cells[column] ?? '')
+      ? column
+      : cells.findIndex(hasHanzi),
+    cells.findIndex(Boolean),
+  ].find(index => index >= 0);
+  const {headword, notes} = readCell(cells[at]);
+  const others = cells.flatMap((cell, index) =>
+    index === at ? [] : cell.split(' — '),
+  );
+  return {
+    line,
+    text: textOf(row),
+    headword,
+    notes: filled([...notes, ...others]),
+  };
+};
+
+const everyCellAsItem = ({line, cells}) =>
+  filled(cells.flatMap(cell => cell.split('、'))).map(headword => ({
+    line,
+    text: headword,
+    headword,
+    notes: [],
+  }));
+
+/**
+ * Reads a pasted or picked list. Each row ends up in `items`, as `{line, text,
+ * headword, notes}`, or as `{line, text}` in `skipped`. The notes are whatever else
+ * the row says, such as the other script, pinyin and a meaning.
+ */
+export const parseWordList = text => {
+  checkSize(text.length);
+  checkSize(new TextEncoder().encode(text).length);
+  if (text.includes('\0')) {
+    throw notText();
+  }
+  const table = readTable(text);
+  const unremarked = table.filter(row => !row.isRemark);
+  const rows = unremarked
+    .slice(countTitles(unremarked))
+    .filter(row => !isHeaderRow(row));
+
+  // With nothing but hanzi there are no columns, only several words to a line.
+  const isLoose = rows.every(row => row.cells.every(c => ONLY_HANZI.test(c)));
+  const column = headwordColumnOf(rows);
+  const items = isLoose
+    ? rows.flatMap(everyCellAsItem)
+    : rows.map(row => itemOf(row, column));
+  checkRowCount(items.length);
+
+  const read = new Set(rows);
+  const skipped = table
+    .filter(row => !read.has(row))
+    .map(row => ({line: row.line, text: textOf(row)}));
+  return {items, skipped};
+};
