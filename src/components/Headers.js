@@ -1,19 +1,29 @@
 import {useNavigation} from '@react-navigation/native';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {size} from '../theme/index.js';
 import {BeanMark} from './BeanMark.js';
 import {Heading} from './Heading.js';
 import {IconButton} from './IconButton.js';
 import {Row} from './Row.js';
 
+const NARROW = 360;
+
 /** The top of a tab. Children go on the right. */
-export const TabHeader = ({title, twin, children}) => (
-  <Row style={styles.header}>
-    <BeanMark size={30} />
-    <Heading variant="title" title={title} twin={twin} style={styles.middle} />
-    {children}
-  </Row>
-);
+export const TabHeader = ({title, twin, children}) => {
+  const {width, fontScale} = useWindowDimensions();
+  return (
+    <Row style={styles.header}>
+      <BeanMark size={30} />
+      <Heading
+        variant={width / fontScale < NARROW ? 'subheading' : 'title'}
+        title={title}
+        twin={twin}
+        style={styles.middle}
+      />
+      {children}
+    </Row>
+  );
+};
 
 /** The top of a pushed screen. Children go on the right. */
 export const BackHeader = ({title, twin, close = false, onBack, children}) => {

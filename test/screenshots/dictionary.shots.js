@@ -24,7 +24,7 @@ test('search', async ({device, page}) => {
   await searchField(page).press('Enter');
   await shoot(page, 'dictionary-sentence');
 
-  await searchField(page).fill('resturant');
+  await searchField(page).fill('freind');
   await page.getByText('No match').waitFor();
   await shoot(page, 'dictionary-no-match');
 
@@ -39,7 +39,7 @@ test('search', async ({device, page}) => {
   await shoot(page, 'dictionary-error');
 
   await device.setOffline(true);
-  await page.getByText('No dictionary on this device yet').waitFor();
+  await page.getByText('No offline dictionary yet').waitFor();
   await shoot(page, 'dictionary-offline');
 });
 

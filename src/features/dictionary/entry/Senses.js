@@ -29,6 +29,10 @@ const Sense = ({sense, number}) => (
   </Row>
 );
 
+// The sources often list a literal or rare sense before the one a learner needs.
+const needsSummary = ({gloss, senses}) =>
+  senses.length > 1 && !senses[0].text.includes(gloss.split(';')[0]);
+
 export const Senses = ({entry}) => {
   const [shown, setShown] = useState(false);
   // A wholly sensitive entry has had its warning already.
@@ -38,6 +42,11 @@ export const Senses = ({entry}) => {
   const senses = entry.senses.filter(sense => !(concealed && sense.sensitive));
   return (
     <View style={styles.senses}>
+      {needsSummary(entry) && (
+        <Text variant="subheading" bold selectable>
+          {entry.gloss}
+        </Text>
+      )}
       {senses.map((sense, index) => (
         <Sense
           key={index}
@@ -55,6 +64,6 @@ export const Senses = ({entry}) => {
 const styles = StyleSheet.create({
   senses: {gap: 6},
   sense: {alignItems: 'flex-start'},
-  number: {minWidth: 16, lineHeight: 28},
+  number: {minWidth: 18, lineHeight: 28},
   meaning: {flex: 1},
 });

@@ -8,7 +8,7 @@ export const NoDictionary = () => {
       <StateView
         icon="cloud-offline-outline"
         fill="sun"
-        title="No dictionary on this device yet"
+        title="No offline dictionary yet"
         message="You're offline, so there is nothing to search. Download the dictionary once and it works anywhere.">
         <Button
           title="Download the dictionary"
