@@ -1,3 +1,4 @@
+import {availableParallelism} from 'node:os';
 import {resolve} from 'node:path';
 import {z} from 'zod';
 
@@ -44,6 +45,16 @@ const SETTINGS = {
   modelUrl: ['CIDOU_MODEL_URL', webAddress.optional()],
   modelName: ['CIDOU_MODEL_NAME', z.string().optional()],
   modelKey: ['CIDOU_MODEL_KEY', z.string().optional()],
+  modelContext: ['CIDOU_MODEL_CONTEXT', whole(2048, 131_072).default(4096)],
+  modelThreads: [
+    'CIDOU_MODEL_THREADS',
+    whole(1, 256).default(Math.ceil(availableParallelism() / 2)),
+  ],
+  modelParallel: ['CIDOU_MODEL_PARALLEL', whole(1, 1000).default(8)],
+  modelHubUrl: [
+    'CIDOU_MODEL_HUB_URL',
+    webAddress.default('https://www.modelscope.cn'),
+  ],
 };
 
 export class SettingsError extends Error {}
@@ -64,4 +75,10 @@ export const readSettings = (env, required = []) => {
     throw new SettingsError(`Check the settings:\n  ${problems.join('\n  ')}`);
   }
   return settings;
+};
+
+/** Parses one setting, for commands that need no database or secrets. */
+export const readSetting = (env, name) => {
+  const [variable, rule] = SETTINGS[name];
+  return rule.parse(env[variable]?.trim() || undefined);
 };
