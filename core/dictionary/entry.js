@@ -5,7 +5,7 @@ import {spellingKey} from '../search/normalize.js';
 import {firstRanks} from '../search/ranks.js';
 import {syllablesOfReading} from '../search/typedPinyin.js';
 import {hasHanzi, spellingsIn} from '../segmentation/index.js';
-import {partsOf, takeInTurns, toExample} from './examples.js';
+import {selectExampleParts, takeInTurns, toExample} from './examples.js';
 import {toWord} from './word.js';
 
 const MOST_CONTAINING = 30;
@@ -71,7 +71,7 @@ export const readEntry = async (store, id) => {
   const lookup = spelling => spelled.get(spelling);
 
   const hasOwnExamples = JSON.parse(row.examples ?? '[]').length > 0;
-  const illustrated = hasOwnExamples ? [row] : partsOf(row, lookup);
+  const illustrated = hasOwnExamples ? [row] : selectExampleParts(row, lookup);
   const examples = takeInTurns(
     await store.examples(illustrated.map(part => part.frequencyRank)),
   );

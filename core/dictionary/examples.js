@@ -1,16 +1,19 @@
 import {MAX_EXAMPLES} from '../pack/format.js';
-import {segment} from '../segmentation/index.js';
+import {splitHeadword} from '../segmentation/index.js';
 import {toSentence} from './sentence.js';
 
-/** The words that a headword is made of, rarest first: it says most about the whole. */
-export const partsOf = ({simplified}, lookup) => {
-  const parts = segment(simplified, spelling =>
-    spelling === simplified ? undefined : lookup(spelling),
-  )
-    .map(({entry}) => entry)
-    .filter(entry => entry && !entry.sensitive);
-  return [...new Set(parts)].sort((a, b) => b.frequencyRank - a.frequencyRank);
-};
+const MAX_EXAMPLE_PARTS = 3;
+
+const compareLongestThenRarest = (a, b) =>
+  b.simplified.length - a.simplified.length ||
+  b.frequencyRank - a.frequencyRank;
+
+/** Returns the words of `row` whose examples are shown when it has none of its own. */
+export const selectExampleParts = (row, lookup) =>
+  splitHeadword(row, lookup)
+    .filter(part => !part.sensitive)
+    .sort(compareLongestThenRarest)
+    .slice(0, MAX_EXAMPLE_PARTS);
 
 /** Takes each entry's best example, then each one's second best, and so on. */
 export const takeInTurns = examples => {

@@ -1,43 +1,67 @@
 import {TONE_MARKS, capitalize, isCapitalized} from './format.js';
 import {ERHUA, LONGEST_SYLLABLE, SYLLABLES, isSyllable} from './syllables.js';
 
-const TONE_MARK = new RegExp(TONE_MARKS.join('|'), 'g');
-
-const readSyllable = text => {
+/** Parses one letter with its marks. `tone` is 0 without a tone mark, and ü becomes v. */
+const parseLetter = text => {
   const decomposed = text.normalize('NFD').toLowerCase();
-  const marks = decomposed.match(TONE_MARK) ?? [];
-  const letters = decomposed.replace(TONE_MARK, '').replace('u\u0308', 'v');
-  const tone = TONE_MARKS.indexOf(marks[0]) + 1 || 5;
-  const isAbbreviation = /^[A-Z]+$/.test(text);
-  return marks.length < 2 && isSyllable(letters) && !isAbbreviation
-    ? {text, letters, tone}
-    : null;
+  const tone = TONE_MARKS.findIndex(mark => decomposed.includes(mark)) + 1;
+  const toneless = tone
+    ? decomposed.replace(TONE_MARKS[tone - 1], '')
+    : decomposed;
+  return {text, letters: toneless === 'u\u0308' ? 'v' : toneless, tone};
+};
+
+/** Returns the syllables that can begin at `units[start]`, each with its `end` index. */
+const listSyllablesAt = (units, start) => {
+  const syllables = [];
+  let text = '';
+  let letters = '';
+  let tone = 0;
+  for (const unit of units.slice(start, start + LONGEST_SYLLABLE)) {
+    if (tone && unit.tone) {
+      break;
+    }
+    text += unit.text;
+    letters += unit.letters;
+    tone ||= unit.tone;
+    const isAbbreviation = /^[A-Z]+$/.test(text);
+    if (isSyllable(letters) && !isAbbreviation) {
+      syllables.push({
+        text,
+        letters,
+        tone: tone || 5,
+        end: start + letters.length,
+      });
+    }
+  }
+  return syllables;
 };
 
 // Inside a word, a, o and e start a syllable only where an apostrophe was forgotten.
-const costOf = ({letters}, start) =>
+const computeSyllableCost = ({letters}, start) =>
   1 +
   (start > 0 && /^[aoe]/.test(letters) ? 2 : 0) +
   (SYLLABLES.has(letters) || letters === ERHUA ? 0 : 4);
 
 const splitWord = word => {
-  const units = word.match(/\p{L}\p{M}*/gu);
-  const best = [{cost: 0, syllables: []}];
-  for (let end = 1; end <= units.length; end++) {
-    for (
-      let start = Math.max(0, end - LONGEST_SYLLABLE);
-      start < end;
-      start++
-    ) {
-      const syllable =
-        best[start] && readSyllable(units.slice(start, end).join(''));
-      const cost = syllable && best[start].cost + costOf(syllable, start);
-      if (syllable && cost < (best[end]?.cost ?? Infinity)) {
-        best[end] = {cost, syllables: [...best[start].syllables, syllable]};
+  const units = word.match(/\p{L}\p{M}*/gu).map(parseLetter);
+  const bestByEnd = [{cost: 0, syllables: []}];
+  for (let start = 0; start < units.length; start++) {
+    const prefix = bestByEnd[start];
+    if (!prefix) {
+      continue;
+    }
+    for (const syllable of listSyllablesAt(units, start)) {
+      const cost = prefix.cost + computeSyllableCost(syllable, start);
+      if (cost < (bestByEnd[syllable.end]?.cost ?? Infinity)) {
+        bestByEnd[syllable.end] = {
+          cost,
+          syllables: [...prefix.syllables, syllable],
+        };
       }
     }
   }
-  return best[units.length]?.syllables;
+  return bestByEnd[units.length]?.syllables;
 };
 
 const splitMarked = pinyin =>

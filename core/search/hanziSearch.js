@@ -1,4 +1,4 @@
-import {segment, toSimplified} from '../segmentation/index.js';
+import {splitHeadword, segment, toSimplified} from '../segmentation/index.js';
 import {KEY, MAX_RESULTS, byCost, byRank, costOfRank} from './indexFormat.js';
 import {cleanQuery, spellingKey, visibleText} from './normalize.js';
 import {firstRanks, firstRows} from './ranks.js';
@@ -70,6 +70,18 @@ const differsByOneCharacter = (spelling, {simplified}) =>
 const distinctRows = rows =>
   [...new Map(rows.map(row => [row.id, row])).values()].slice(0, MAX_RESULTS);
 
+const isCompound = row => row.simplified.length > 2;
+
+/** Appends the words of a long first result to `rows`: 同学们, then 同学 and 们. */
+const appendParts = async (store, rows) => {
+  const [first] = rows;
+  if (!isCompound(first)) {
+    return rows;
+  }
+  const lookup = await store.lookupFor([first.simplified]);
+  return distinctRows([...rows, ...splitHeadword(first, lookup)]);
+};
+
 /** Searches text with hanzi. `segments` comes back when it is several words. */
 export const searchHanzi = async (store, text) => {
   const spelling = spellingKey(text);
@@ -79,7 +91,7 @@ export const searchHanzi = async (store, text) => {
     spelling,
   );
   if (asTyped[0].length > 0) {
-    return {rows: await firstRows(store, asTyped)};
+    return {rows: await appendParts(store, await firstRows(store, asTyped))};
   }
 
   const sentence = visibleText(text).trim();
@@ -113,10 +125,13 @@ export const searchHanzi = async (store, text) => {
   const homophones = (await firstRows(store, sounds.map(postingsOf)))
     .filter(row => differsByOneCharacter(simplified, row))
     .slice(0, MOST_HOMOPHONES);
+  const parts = words
+    .filter(isCompound)
+    .flatMap(word => splitHeadword(word, lookup));
   const isSeveralWords =
     segments.filter(part => /[\p{L}\p{N}]/u.test(part.text)).length > 1;
   return {
-    rows: distinctRows([...words, ...homophones]),
+    rows: distinctRows([...words, ...homophones, ...parts]),
     segments: words.length > 0 && isSeveralWords ? segments : undefined,
   };
 };

@@ -34,17 +34,13 @@ const POSTING_LENGTH = 4;
 export const MAX_COST = BASE - 1;
 export const MAX_RANK = BASE ** 3 - 1;
 
-export const encodePostings = postings =>
-  postings
-    .map(({rank, cost}) =>
-      String.fromCharCode(
-        ZERO + Math.min(MAX_COST, Math.max(0, Math.round(cost))),
-        ZERO + Math.floor(rank / BASE ** 2),
-        ZERO + (Math.floor(rank / BASE) % BASE),
-        ZERO + (rank % BASE),
-      ),
-    )
-    .join('');
+export const encodePosting = (rank, cost) =>
+  String.fromCharCode(
+    ZERO + Math.min(MAX_COST, Math.max(0, Math.round(cost))),
+    ZERO + Math.floor(rank / BASE ** 2),
+    ZERO + (Math.floor(rank / BASE) % BASE),
+    ZERO + (rank % BASE),
+  );
 
 export const decodePostings = text => {
   const digit = at => text.charCodeAt(at) - ZERO;

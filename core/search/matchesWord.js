@@ -1,7 +1,7 @@
 import {numberedReading, plainPinyin} from '../pinyin/index.js';
 import {hasHanzi} from '../segmentation/index.js';
-import {formsOf} from './english/forms.js';
-import {englishWords, phraseOf} from './english/phrase.js';
+import {listWordForms} from './english/forms.js';
+import {englishWords, parsePhrase} from './english/phrase.js';
 import {cleanQuery, spellingKey} from './normalize.js';
 import {readingCost} from './readingMatch.js';
 import {parseTypedPinyin} from './typedPinyin.js';
@@ -18,9 +18,7 @@ const perWord = compute => {
 };
 
 const spellingsOf = perWord(({simplified, traditional}) =>
-  [simplified, traditional ?? simplified].map(spelling =>
-    /^[一-鿿]*$/.test(spelling) ? spelling : spellingKey(spelling),
-  ),
+  [simplified, traditional ?? simplified].map(spellingKey),
 );
 const lettersOf = perWord(({pinyin}) => plainPinyin(pinyin ?? ''));
 const readingOf = perWord(({pinyin}) => numberedReading(pinyin ?? ''));
@@ -79,9 +77,9 @@ const soundMatcher = typed => {
 };
 
 const glossMatcher = query => {
-  const needles = phraseOf(englishWords(query)).words.map(typed => [
+  const needles = parsePhrase(englishWords(query)).words.map(typed => [
     ` ${typed}`,
-    ...formsOf(typed).map(({word}) => ` ${word} `),
+    ...listWordForms(typed).map(({word}) => ` ${word} `),
   ]);
   return word =>
     needles.length > 0 &&

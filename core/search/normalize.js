@@ -19,6 +19,9 @@ export const cleanQuery = text =>
 
 /** How a headword is looked up: without punctuation, unless that is all of it (%). */
 export const spellingKey = text => {
+  if (/^[一-鿿]+$/.test(text)) {
+    return text;
+  }
   const cleaned = cleanQuery(text);
   return cleaned.replace(/[^\p{L}\p{N}\p{Script=Han}]/gu, '') || cleaned;
 };

@@ -4,7 +4,8 @@ const NEVER = /$^./;
 // metropolis), with the text before them after which they are words after all.
 const WORD_ONLY_AFTER = new Map([
   ...`都会 都會 到了 得了 中的 的是 我去 你妈 你媽 你妹 在下 是以 我人 会要 會要
-    过得 過得 得很 得要 了了 着了 著了 得过 得過 要说 要說 的的 了得 了当 了當 了无 了無`
+    过得 過得 得很 得要 了了 着了 著了 得过 得過 要说 要說 的的 了得 了当 了當 了无 了無
+    他用 他杀 他殺 美的 花都 在读 在讀 就学 就學 着花 著花 有水 有种 有種 不下 在那儿 在那兒`
     .split(/\s+/)
     .map(word => [word, NEVER]),
   ...['个人', '個人'].map(word => [

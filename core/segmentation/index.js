@@ -1,3 +1,3 @@
 export {toSimplified} from './script.js';
-export {createSegmenter, groupBySpelling, segment} from './segment.js';
+export {createSegmenter, splitHeadword, segment} from './segment.js';
 export {hasHanzi, spellingsIn} from './text.js';

@@ -8,14 +8,19 @@ const WORD_COST = 60;
 const UNKNOWN_COST = 1200;
 const LOWEST_FREQUENCY = {hsk: 380, word: 200, name: 120, rare: 40};
 
-const costOf = entries =>
-  CERTAIN +
-  WORD_COST -
-  Math.max(
-    ...entries.map(({frequency, hskLevel, kind}) =>
-      Math.max(frequency, LOWEST_FREQUENCY[hskLevel ? 'hsk' : kind]),
-    ),
-  );
+// A listed phrase of common words (我不知道) costs more than its words, so it is split.
+const COST_PER_WORD_OF_PHRASE = 520;
+
+const computeEntryCost = ({frequency, hskLevel, kind, pinyin = ''}) => {
+  const isListedPhrase = frequency === 0 && !hskLevel && pinyin.includes(' ');
+  if (isListedPhrase) {
+    return COST_PER_WORD_OF_PHRASE * pinyin.split(' ').length;
+  }
+  const minFrequency = LOWEST_FREQUENCY[hskLevel ? 'hsk' : kind];
+  return CERTAIN + WORD_COST - Math.max(frequency, minFrequency);
+};
+
+const computeWordCost = entries => Math.min(...entries.map(computeEntryCost));
 
 /** The likeliest way to cut the text into words, each with all its entries. */
 const cutIntoWords = (text, lookup) => {
@@ -32,7 +37,7 @@ const cutIntoWords = (text, lookup) => {
         entries?.length &&
         (isWholeText || !isFalseCompound(spelling.text, units[start - 1]))
       ) {
-        const total = costOf(entries) + best[spelling.end].cost;
+        const total = computeWordCost(entries) + best[spelling.end].cost;
         if (total <= best[start].cost) {
           best[start] = {...spelling, cost: total, entries};
         }
@@ -108,8 +113,16 @@ export const segment = (text, lookup) => {
   return segments;
 };
 
+/** Returns the distinct entries that the headword `simplified` consists of. */
+export const splitHeadword = ({simplified}, lookup) => {
+  const lookupPart = spelling =>
+    spelling === simplified ? undefined : lookup(spelling);
+  const entries = segment(simplified, lookupPart).map(({entry}) => entry);
+  return [...new Set(entries.filter(Boolean))];
+};
+
 /** Spelling → entries by rank, those that only have it as a variant last. */
-export const groupBySpelling = entries => {
+const groupBySpelling = entries => {
   const groups = new Map();
   const add = (spelling, entry) => {
     const group = groups.get(spelling) ?? [];

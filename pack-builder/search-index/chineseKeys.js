@@ -3,67 +3,79 @@ import {KEY, MAX_RESULTS} from '../../core/search/indexFormat.js';
 import {spellingKey} from '../../core/search/normalize.js';
 import {lettersOfReading} from '../../core/search/typedPinyin.js';
 import {hasHanzi} from '../../core/segmentation/index.js';
-import {addTo} from './postingLists.js';
+import {appendToList, packPosting} from './postingLists.js';
 
-export const spellingLists = entries => {
+const VARIANT_COST = 1;
+const MAX_SUBSTRING_LENGTH = 4;
+const NOTED_READING = /\bpr\. ([\p{Script=Latin}']+)/gu;
+
+export const buildSpellingLists = entries => {
   const lists = new Map();
-  for (const {
-    simplified,
-    traditional,
-    variants,
-    frequencyRank: rank,
-  } of entries) {
-    const add = (spelling, cost) =>
-      addTo(lists, KEY.spelling(spellingKey(spelling)), {rank, cost});
-    new Set([simplified, traditional]).forEach(spelling => add(spelling, 0));
-    variants.forEach(spelling => add(spelling, 1));
+  for (const {simplified, traditional, variants, frequencyRank} of entries) {
+    const addSpelling = (spelling, cost) =>
+      appendToList(
+        lists,
+        KEY.spelling(spellingKey(spelling)),
+        packPosting(frequencyRank, cost),
+      );
+    new Set([simplified, traditional]).forEach(spelling =>
+      addSpelling(spelling, 0),
+    );
+    variants.forEach(spelling => addSpelling(spelling, VARIANT_COST));
   }
   return lists;
 };
 
-/** For each headword, the commonest longer ones that hold it after their start. */
-export const insideLists = (entries, spellings) => {
-  const lists = new Map();
-  for (const {simplified, traditional, frequencyRank: rank} of entries) {
-    const parts = new Set();
-    for (const spelling of new Set([simplified, traditional])) {
-      const characters = [...spellingKey(spelling)];
-      for (let start = 1; start < characters.length; start++) {
-        for (let end = start + 1; end <= characters.length; end++) {
-          parts.add(characters.slice(start, end).join(''));
-        }
-      }
+/** Returns the substrings of `spelling` that start after its first character. */
+const listInnerSubstrings = spelling => {
+  const substrings = [];
+  for (let start = 1; start < spelling.length; start++) {
+    const maxEnd = Math.min(spelling.length, start + MAX_SUBSTRING_LENGTH);
+    for (let end = start + 1; end <= maxEnd; end++) {
+      substrings.push(spelling.slice(start, end));
     }
-    for (const part of parts) {
-      const isHeadword = spellings.has(KEY.spelling(part)) && hasHanzi(part);
-      if (isHeadword && lists.get(KEY.inside(part))?.length !== MAX_RESULTS) {
-        addTo(lists, KEY.inside(part), {rank, cost: 0});
+  }
+  return substrings;
+};
+
+/** Lists, for each headword, the most frequent headwords that contain it after their start. */
+export const buildInsideLists = (entries, spellingLists) => {
+  const lists = new Map();
+  const isHeadword = text =>
+    spellingLists.has(KEY.spelling(text)) && hasHanzi(text);
+  for (const {simplified, traditional, frequencyRank} of entries) {
+    for (const substring of new Set(
+      [simplified, traditional].flatMap(listInnerSubstrings),
+    )) {
+      const key = KEY.inside(substring);
+      const postingCount = lists.get(key)?.length ?? 0;
+      if (postingCount < MAX_RESULTS && isHeadword(substring)) {
+        appendToList(lists, key, packPosting(frequencyRank));
       }
     }
   }
   return lists;
 };
 
-const NOTED_READING =
-  /\b(?:pr\.|pronounced|pronunciation:?) ([\p{Script=Latin}']+)/gu;
+/** Returns the main reading, the Taiwan reading and those noted in senses ("also pr. shéi"). */
+const listReadings = ({reading, taiwanReading, senses}) => {
+  const notedReadings = senses
+    .flatMap(({text}) => [...text.matchAll(NOTED_READING)])
+    .map(([, pinyin]) => numberedReading(pinyin));
+  return [reading, taiwanReading, ...notedReadings].filter(Boolean);
+};
 
-const readingsOf = ({reading, taiwanReading, senses}) => [
-  reading,
-  taiwanReading,
-  ...senses.flatMap(({text}) =>
-    [...text.matchAll(NOTED_READING)].map(([, pinyin]) =>
-      numberedReading(pinyin),
-    ),
-  ),
-];
-
-export const pinyinLists = entries => {
+export const buildPinyinLists = entries => {
   const lists = new Map();
   for (const entry of entries) {
     for (const letters of new Set(
-      readingsOf(entry).filter(Boolean).flatMap(lettersOfReading),
+      listReadings(entry).flatMap(lettersOfReading),
     )) {
-      addTo(lists, KEY.pinyin(letters), {rank: entry.frequencyRank, cost: 0});
+      appendToList(
+        lists,
+        KEY.pinyin(letters),
+        packPosting(entry.frequencyRank),
+      );
     }
   }
   return lists;

@@ -3,105 +3,98 @@ import {
   LONGEST_PHRASE,
   isContentWord,
 } from '../../core/search/english/phrase.js';
-import {KEY, MAX_COST, costOfRank} from '../../core/search/indexFormat.js';
-import {meaningsOf, notedWords} from './meanings.js';
-import {addTo} from './postingLists.js';
+import {KEY, MAX_COST} from '../../core/search/indexFormat.js';
+import {
+  COSTS,
+  computeEntryCost,
+  computeEvidenceCost,
+  computeMeaningCost,
+  computeMentionCost,
+} from './englishCosts.js';
+import {extractMeanings, extractNoteWords} from './meanings.js';
+import {appendToList, packPosting} from './postingLists.js';
 import {learnTranslations} from './translations.js';
 
-// On the scale of `costOfRank`, where 10 is worth being ten times rarer.
-export const COSTS = {
-  base: 15,
-  laterSense: 5,
-  laterInSense: 2,
-  narrowed: 2,
-  affix: 10,
-  label: 3,
-  unusualLabel: 9,
-  sensitive: 8,
-  name: 3,
-  rare: 8,
-  perHskLevel: 1.2,
-  outsideHsk: 11,
-  loneCharacter: 3,
-  translation: -36,
-  perOtherWord: 2,
-  inNote: 20,
+const isShortPhrase = ({words}) => words.length <= LONGEST_PHRASE;
+
+// The symbol of an obscure entry ("N") would be the first result while 你 is being typed.
+const isStraySymbol = ({frequency}, letters) =>
+  letters.length <= 2 && frequency === 0;
+
+const createPosting = (entry, matchCost) => {
+  const cost = Math.min(MAX_COST - 1, computeEntryCost(entry) + matchCost);
+  return packPosting(entry.frequencyRank, entry.lastResort ? MAX_COST : cost);
 };
 
-const UNUSUAL_LABEL =
-  /literary|archaic|old|dated|obsolete|classical|dialect|bound|Taiwan|Tw|Cantonese|Hong Kong|slang|rare/i;
+const indexMeanings = (lists, entry, meanings, {getShare, unlistedPhrases}) => {
+  const addPhrase = (phrase, isVerb, cost) => {
+    const letters = phrase.replaceAll(' ', '');
+    if (!isStraySymbol(entry, letters)) {
+      const posting = createPosting(
+        entry,
+        cost + computeEvidenceCost(getShare(phrase)),
+      );
+      appendToList(lists, KEY.meaning(letters, isVerb), posting);
+    }
+  };
+  for (const meaning of meanings.filter(isShortPhrase)) {
+    addPhrase(meaning.phrase, meaning.isVerb, computeMeaningCost(meaning));
+  }
+  for (const phrase of unlistedPhrases) {
+    addPhrase(phrase, meanings[0]?.isVerb, COSTS.unlisted);
+  }
+};
 
-const entryCost = ({frequencyRank, hskLevel, kind, simplified}) =>
-  COSTS.base +
-  costOfRank(frequencyRank) +
-  (hskLevel ? hskLevel * COSTS.perHskLevel : COSTS.outsideHsk) -
-  COSTS.outsideHsk +
-  (COSTS[kind] ?? 0) +
-  (simplified.length === 1 ? COSTS.loneCharacter : 0);
+const indexWords = (lists, entry, meanings) => {
+  for (const meaning of meanings) {
+    const posting = createPosting(entry, computeMentionCost(meaning));
+    meaning.words.forEach(word => appendToList(lists, word, posting));
+  }
+  for (const word of extractNoteWords(entry)) {
+    appendToList(lists, word, createPosting(entry, COSTS.onlyInNote));
+  }
+};
 
-const labelCost = ({labels, sensitive}) =>
-  (sensitive ? COSTS.sensitive : 0) +
-  Math.max(
-    0,
-    ...labels.map(label =>
-      UNUSUAL_LABEL.test(label) ? COSTS.unusualLabel : COSTS.label,
-    ),
+/** Keys each list by its word and, for a plural, also by its singular. */
+const toMentionLists = (postingsByWord, knownPhrases) => {
+  const lists = new Map();
+  for (const [word, postings] of postingsByWord) {
+    const singulars = baseForms(word)
+      .filter(
+        form => form.inflection === 'plural' && knownPhrases.has(form.word),
+      )
+      .map(form => form.word);
+    for (const key of [word, ...singulars]
+      .filter(isContentWord)
+      .map(KEY.mention)) {
+      lists.set(key, postings.concat(lists.get(key) ?? []));
+    }
+  }
+  return lists;
+};
+
+/** Returns the posting lists of whole English phrases (`meanings`) and of their words (`mentions`). */
+export const buildEnglishLists = (entries, sentences) => {
+  const meaningsByEntry = entries.map(extractMeanings);
+  const phrasesByEntry = meaningsByEntry.map(meanings =>
+    meanings.filter(isShortPhrase).map(({phrase}) => phrase),
   );
-
-const meaningCost = ({sense, senseIndex, position, isNarrowed, isAffix}) =>
-  COSTS.laterSense * Math.log2(1 + senseIndex) +
-  COSTS.laterInSense * Math.log2(1 + position) +
-  (isNarrowed ? COSTS.narrowed : 0) +
-  (isAffix ? COSTS.affix : 0) +
-  labelCost(sense);
-
-const postingOf = (entry, cost) => ({
-  rank: entry.frequencyRank,
-  cost: entry.lastResort
-    ? MAX_COST
-    : Math.min(MAX_COST - 1, entryCost(entry) + cost),
-});
-
-/** The lists of whole English phrases, and of the words inside them. */
-export const englishLists = (entries, sentences) => {
-  const meaningsByEntry = entries.map(meaningsOf);
-  const phrases = new Set(
-    meaningsByEntry.flat().map(({words}) => words.join('')),
-  );
-  const share = learnTranslations(sentences, phrases);
-  const singularsOf = word =>
-    word.endsWith('s')
-      ? baseForms(word)
-          .map(form => form.word)
-          .filter(singular => phrases.has(singular))
-      : [];
+  const knownPhrases = new Set(phrasesByEntry.flat());
+  const getEvidence = learnTranslations(sentences, {
+    knownPhrases,
+    getListedPhrases: rank => phrasesByEntry[rank - 1],
+  });
 
   const meanings = new Map();
-  const mentions = new Map();
+  const postingsByWord = new Map();
   entries.forEach((entry, index) => {
-    const mention = (words, cost) =>
-      words
-        .filter(isContentWord)
-        .flatMap(word => [word, ...singularsOf(word)])
-        .forEach(word =>
-          addTo(mentions, KEY.mention(word), postingOf(entry, cost)),
-        );
-
-    for (const meaning of meaningsByEntry[index]) {
-      const {words, isVerb} = meaning;
-      const cost = meaningCost(meaning);
-      if (words.length <= LONGEST_PHRASE) {
-        const letters = words.join('');
-        const evidence = Math.sqrt(share(letters, entry.frequencyRank));
-        addTo(
-          meanings,
-          KEY.meaning(letters, isVerb),
-          postingOf(entry, cost + COSTS.translation * evidence),
-        );
-      }
-      mention(words, cost + COSTS.perOtherWord * Math.min(words.length - 1, 8));
-    }
-    mention(notedWords(entry), COSTS.inNote);
+    indexMeanings(
+      meanings,
+      entry,
+      meaningsByEntry[index],
+      getEvidence(entry.frequencyRank),
+    );
+    indexWords(postingsByWord, entry, meaningsByEntry[index]);
   });
-  return {meanings, mentions};
+  return {meanings, mentions: toMentionLists(postingsByWord, knownPhrases)};
 };

@@ -1,38 +1,42 @@
+import {MAX_RANK, SEARCH_SCHEMA} from '../../core/search/indexFormat.js';
 import {
-  MAX_RANK,
-  SEARCH_SCHEMA,
-  encodePostings,
-} from '../../core/search/indexFormat.js';
-import {insideLists, pinyinLists, spellingLists} from './chineseKeys.js';
-import {englishLists} from './englishKeys.js';
-import {addCompletions, bestPostings} from './postingLists.js';
+  buildInsideLists,
+  buildPinyinLists,
+  buildSpellingLists,
+} from './chineseKeys.js';
+import {buildEnglishLists} from './englishKeys.js';
+import {
+  addCompletionRows,
+  encodePostingList,
+  toSortedRows,
+} from './postingLists.js';
 
 const HSK_INDEX =
   'CREATE INDEX entries_by_hsk_level ON entries (hskLevel) WHERE hskLevel IS NOT NULL';
 
-/** Adds the search tables to a pack that has its entries, which come sorted by rank. */
+/** Adds the search tables to a pack. `entries` must be sorted by `frequencyRank`. */
 export const writeSearchIndex = (database, {entries, sentences}) => {
   if (entries.length > MAX_RANK) {
-    throw new Error(`The search index holds at most ${MAX_RANK} entries.`);
+    throw new Error(
+      `entries.length=${entries.length} exceeds MAX_RANK=${MAX_RANK}`,
+    );
   }
-  const spellings = spellingLists(entries);
-  const {meanings, mentions} = englishLists(entries, sentences);
-  const allLists = [
-    insideLists(entries, spellings),
-    addCompletions(meanings),
-    addCompletions(pinyinLists(entries)),
-    addCompletions(spellings),
-    mentions,
+  const spellings = buildSpellingLists(entries);
+  const {meanings, mentions} = buildEnglishLists(entries, sentences);
+  const rowGroups = [
+    toSortedRows(buildInsideLists(entries, spellings)),
+    addCompletionRows(toSortedRows(meanings)),
+    addCompletionRows(toSortedRows(buildPinyinLists(entries))),
+    addCompletionRows(toSortedRows(spellings)),
+    toSortedRows(mentions),
   ];
 
   database.transaction(() => {
     database.exec(SEARCH_SCHEMA);
     database.exec(HSK_INDEX);
     const insert = database.prepare('INSERT INTO search_keys VALUES (?, ?)');
-    for (const lists of allLists) {
-      for (const key of [...lists.keys()].sort()) {
-        insert.run(key, encodePostings(bestPostings(lists.get(key))));
-      }
+    for (const [key, postings] of rowGroups.flat()) {
+      insert.run(key, encodePostingList(postings));
     }
   })();
 };

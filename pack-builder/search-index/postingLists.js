@@ -1,21 +1,47 @@
 import {
   KEY,
   MAX_RESULTS,
-  byCost,
-  byRank,
+  encodePosting,
 } from '../../core/search/indexFormat.js';
 
-const bestFirst = (a, b) => byCost(a, b) || byRank(a, b);
+// During the build a posting is one 31-bit integer that sorts by cost, then by
+// rank. Millions of objects would take several times the time and memory.
+const RANK_RANGE = 2 ** 20;
+const MIN_COST = -36;
+const STEPS_PER_COST = 16;
 
-/** Sorts postings best first and keeps each entry's best one. */
-export const bestPostings = (postings, limit = Infinity) => {
-  const seen = new Set();
-  return postings
-    .sort(bestFirst)
-    .filter(({rank}) => seen.size < limit && !seen.has(rank) && seen.add(rank));
+export const packPosting = (rank, cost = 0) => {
+  const steps = Math.round(Math.max(0, cost - MIN_COST) * STEPS_PER_COST);
+  return steps * RANK_RANGE + rank;
 };
 
-export const addTo = (lists, key, item) => {
+const getRank = posting => posting % RANK_RANGE;
+const getCost = posting =>
+  Math.floor(posting / RANK_RANGE) / STEPS_PER_COST + MIN_COST;
+
+/** Sorts `postings` by cost and keeps the cheapest one of each entry. */
+const selectBestPostings = (postings, limit = Infinity) => {
+  if (postings.length === 1) {
+    return postings;
+  }
+  const bestByRank = new Map();
+  for (const posting of Int32Array.from(postings).sort()) {
+    if (bestByRank.size === limit) {
+      break;
+    }
+    if (!bestByRank.has(getRank(posting))) {
+      bestByRank.set(getRank(posting), posting);
+    }
+  }
+  return [...bestByRank.values()];
+};
+
+export const encodePostingList = postings =>
+  selectBestPostings(postings)
+    .map(posting => encodePosting(getRank(posting), getCost(posting)))
+    .join('');
+
+export const appendToList = (lists, key, item) => {
   const list = lists.get(key);
   if (list) {
     list.push(item);
@@ -24,29 +50,52 @@ export const addTo = (lists, key, item) => {
   }
 };
 
+/** Converts a map of posting lists to `[key, postings]` rows in key order. */
+export const toSortedRows = lists =>
+  [...lists.keys()].sort().map(key => [key, lists.get(key)]);
+
 /**
- * Adds the best completions of every prefix that has more than a page of them,
- * so that no search scans more than a page. The keys must be of one kind.
+ * Returns `rows` plus one row with the best completions of each prefix that has
+ * more than MAX_RESULTS of them, which bounds the range scan of a search. `rows`
+ * must be sorted, and their keys must share the first letter.
  */
-export const addCompletions = lists => {
-  const visit = (prefix, keys) => {
-    const longer = keys.filter(key => key !== prefix);
-    const postings = longer.flatMap(key => lists.get(key));
-    if (postings.length <= MAX_RESULTS) {
-      return;
+export const addCompletionRows = rows => {
+  if (rows.length === 0) {
+    return rows;
+  }
+  const completionRows = [];
+  let rowIndex = 0;
+  const hasPrefix = (index, prefix) => rows[index]?.[0].startsWith(prefix);
+
+  /** Consumes the rows that start with `prefix`; returns their posting count and best postings. */
+  const consumePrefix = prefix => {
+    let exactPostings = [];
+    if (rows[rowIndex][0] === prefix) {
+      exactPostings = rows[rowIndex][1];
+      rowIndex++;
     }
-    lists.set(KEY.completions(prefix), bestPostings(postings, MAX_RESULTS));
-    const branches = new Map();
-    for (const key of longer) {
-      addTo(
-        branches,
-        String.fromCodePoint(key.codePointAt(prefix.length)),
-        key,
-      );
+    let completions = [];
+    let completionCount = 0;
+    while (hasPrefix(rowIndex, prefix)) {
+      const [key] = rows[rowIndex];
+      const childPrefix =
+        prefix + String.fromCodePoint(key.codePointAt(prefix.length));
+      const isOnlyKey = !hasPrefix(rowIndex + 1, childPrefix);
+      const child = consumePrefix(isOnlyKey ? key : childPrefix);
+      completions.push(...child.postings);
+      completionCount += child.postingCount;
     }
-    branches.forEach((branch, next) => visit(prefix + next, branch));
+    if (completionCount > MAX_RESULTS) {
+      completions = selectBestPostings(completions, MAX_RESULTS);
+      completionRows.push([KEY.completions(prefix), completions]);
+    }
+    return {
+      postingCount: exactPostings.length + completionCount,
+      postings: exactPostings.concat(completions),
+    };
   };
-  const keys = [...lists.keys()];
-  visit(keys[0]?.[0], keys);
-  return lists;
+
+  const [firstKey] = rows[0];
+  consumePrefix(firstKey[0]);
+  return rows.concat(completionRows);
 };

@@ -1,73 +1,156 @@
-import {formsOf} from '../../core/search/english/forms.js';
+import {listWordForms} from '../../core/search/english/forms.js';
 import {
   LONGEST_PHRASE,
   englishWords,
-  phraseOf,
+  parsePhrase,
 } from '../../core/search/english/phrase.js';
-import {addTo} from './postingLists.js';
+import {addTo, unique} from '../collections.js';
+import {appendToList} from './postingLists.js';
 
-const phrasesIn = (english, formsOfWord) => {
+// Thresholds for learning a phrase that the senses of an entry lack.
+const MIN_COOCCURRENCES = 3;
+const MIN_DICE_COEFFICIENT = 0.25;
+const FRAGMENT_SHARE = 0.8;
+// Added to the sentence count of a phrase, so that a small sample has little weight.
+const SMOOTHING_COUNT = 2;
+
+const CLITIC = /['’](m|s|re|ll|ve|d)\b/g;
+const COUNTED_INFLECTIONS = new Set(['none', 'plural', 'verb']);
+const NO_EVIDENCE = {getShare: () => 0, unlistedPhrases: []};
+
+const lemmaCache = new Map();
+
+const listLemmas = word => {
+  if (!lemmaCache.has(word)) {
+    const forms = listWordForms(word).filter(form =>
+      COUNTED_INFLECTIONS.has(form.inflection),
+    );
+    lemmaCache.set(
+      word,
+      forms.map(form => form.word),
+    );
+  }
+  return lemmaCache.get(word);
+};
+
+/** Returns the n-grams of `english`, also with their first and last word lemmatized. */
+const listPhrases = english => {
   // "I'm" and "Tom's" also count for "I" and "Tom".
-  const phrases = new Set(
-    englishWords(english.replace(/['’](m|s|re|ll|ve|d)\b/g, '')),
-  );
-  const {words} = phraseOf(englishWords(english));
+  const phrases = new Set(englishWords(english.replace(CLITIC, '')));
+  const {words} = parsePhrase(englishWords(english));
   words.forEach((word, start) => {
-    let heads = formsOfWord(word);
-    heads.forEach(head => phrases.add(head));
-    for (const next of words.slice(start + 1, start + LONGEST_PHRASE)) {
-      heads.forEach(head =>
-        formsOfWord(next).forEach(form => phrases.add(head + form)),
-      );
-      heads = heads.map(head => head + next);
+    let prefixes = listLemmas(word);
+    prefixes.forEach(prefix => phrases.add(prefix));
+    for (const nextWord of words.slice(start + 1, start + LONGEST_PHRASE)) {
+      for (const lemma of listLemmas(nextWord)) {
+        prefixes.forEach(prefix => phrases.add(`${prefix} ${lemma}`));
+      }
+      prefixes = prefixes.map(prefix => `${prefix} ${nextWord}`);
     }
   });
-  return phrases;
+  return [...phrases];
+};
+
+const countItems = lists => {
+  const counts = new Map();
+  for (const list of lists) {
+    list.forEach(item => addTo(counts, item));
+  }
+  return counts;
+};
+
+/** Drops "dioxide" from `[phrase, count]` pairs when it occurs mostly in "carbon dioxide". */
+const dropFragments = counts => {
+  const isFragment = (phrase, count) =>
+    counts.some(
+      ([longer, longerCount]) =>
+        longer !== phrase &&
+        longerCount >= count * FRAGMENT_SHARE &&
+        ` ${longer} `.includes(` ${phrase} `),
+    );
+  return counts.filter(([phrase, count]) => !isFragment(phrase, count));
 };
 
 /**
- * Learns from translated sentences which word translators choose. Gives
- * `share(letters, rank)`: of the sentences with an English phrase, the share whose
- * Chinese has that entry, beyond chance. A few sentences count for little.
+ * Maps each rank to its occurrences: the `phrases` of the translation, and the
+ * `unalignedPhrases`, which no word of the sentence lists as a meaning.
  */
-export const learnTranslations = (sentences, wantedPhrases) => {
-  const forms = new Map();
-  const formsOfWord = word => {
-    if (!forms.has(word)) {
-      forms.set(
-        word,
-        formsOf(word)
-          .filter(form => form.inflection !== 'degree')
-          .map(form => form.word),
+const groupOccurrences = (sentences, phraseLists, getListedPhrases) => {
+  const occurrencesByRank = new Map();
+  sentences.forEach(({tokens}, index) => {
+    const phrases = phraseLists[index];
+    const ranks = unique(
+      tokens.flatMap(({entry}) => entry?.frequencyRank ?? []),
+    );
+    const listedPhrases = new Set(ranks.flatMap(getListedPhrases));
+    const unalignedPhrases = phrases.filter(
+      phrase => !listLemmas(phrase).some(lemma => listedPhrases.has(lemma)),
+    );
+    for (const rank of ranks) {
+      const isAligned = getListedPhrases(rank).some(phrase =>
+        phrases.includes(phrase),
       );
+      appendToList(occurrencesByRank, rank, {
+        phrases,
+        unalignedPhrases: isAligned ? [] : unalignedPhrases,
+      });
     }
-    return forms.get(word);
-  };
+  });
+  return occurrencesByRank;
+};
 
-  const sentencesByPhrase = new Map();
-  const uses = new Map();
-  for (const {en, tokens} of sentences) {
-    const ranks = new Set(tokens.map(({entry}) => entry?.frequencyRank));
-    ranks.forEach(rank => uses.set(rank, (uses.get(rank) ?? 0) + 1));
-    for (const phrase of phrasesIn(en, formsOfWord)) {
-      if (wantedPhrases.has(phrase)) {
-        addTo(sentencesByPhrase, phrase, ranks);
+/**
+ * Learns from translated `sentences` which words translators choose. Returns a
+ * function from the rank of an entry to its evidence:
+ * - `getShare(phrase)`: the share, above chance, of the sentences with `phrase`
+ *   whose Chinese contains the entry;
+ * - `unlistedPhrases`: phrases that the entry translates although its senses lack
+ *   them (回家 is also "go home").
+ */
+export const learnTranslations = (
+  sentences,
+  {knownPhrases, getListedPhrases},
+) => {
+  const phraseLists = sentences.map(({en}) =>
+    listPhrases(en).filter(phrase => knownPhrases.has(phrase)),
+  );
+  const phraseCounts = countItems(phraseLists);
+  const occurrencesByRank = groupOccurrences(
+    sentences,
+    phraseLists,
+    getListedPhrases,
+  );
+
+  return rank => {
+    const occurrences = occurrencesByRank.get(rank);
+    if (!occurrences) {
+      return NO_EVIDENCE;
+    }
+    const cooccurrences = countItems(occurrences.map(({phrases}) => phrases));
+    const chance = occurrences.length / sentences.length;
+    const getShare = phrase => {
+      if (!cooccurrences.has(phrase)) {
+        return 0;
       }
-    }
-  }
+      const share =
+        cooccurrences.get(phrase) /
+        (phraseCounts.get(phrase) + SMOOTHING_COUNT);
+      return Math.max(0, share - chance);
+    };
 
-  return (letters, rank) => {
-    const matching = sentencesByPhrase.get(letters);
-    if (!matching || !uses.has(rank)) {
-      return 0;
-    }
-    const together = matching.reduce(
-      (count, ranks) => count + ranks.has(rank),
-      0,
+    const isTranslation = ([phrase, count]) => {
+      const diceCoefficient =
+        (2 * count) / (phraseCounts.get(phrase) + occurrences.length);
+      return (
+        count >= MIN_COOCCURRENCES && diceCoefficient >= MIN_DICE_COEFFICIENT
+      );
+    };
+    const unalignedCounts = countItems(
+      occurrences.map(({unalignedPhrases}) => unalignedPhrases),
     );
-    return Math.max(
-      0,
-      together / (matching.length + 2) - uses.get(rank) / sentences.length,
+    const translations = dropFragments(
+      [...unalignedCounts].filter(isTranslation),
     );
+    return {getShare, unlistedPhrases: translations.map(([phrase]) => phrase)};
   };
 };

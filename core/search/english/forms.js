@@ -4,6 +4,7 @@ import {
   IRREGULAR_PLURALS,
   IRREGULAR_VERBS,
 } from './irregular.js';
+import {getSynonyms} from './synonyms.js';
 
 const NOT_INFLECTED =
   /^(news|always|perhaps|series|species|yes|his|its|goods|clothes|[nsfwd]eed)$|(ss|[^n]us|is)$/;
@@ -68,9 +69,15 @@ export const baseForms = word =>
         ),
       ];
 
-/** The word as typed, its base forms, and the American spellings of both. */
-export const formsOf = word =>
-  [{word, inflection: 'none'}, ...baseForms(word)].flatMap(form => {
+/** Returns `word`, its base forms, its synonyms, and the American spelling of each. */
+export const listWordForms = word => {
+  const forms = [
+    {word, inflection: 'none'},
+    ...baseForms(word),
+    ...as('synonym', getSynonyms(word)),
+  ];
+  return forms.flatMap(form => {
     const american = americanSpelling(form.word);
     return american === form.word ? [form] : [form, {...form, word: american}];
   });
+};

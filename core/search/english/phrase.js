@@ -17,20 +17,26 @@ export const englishWords = text =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .match(/[a-z0-9]+/g) ?? [];
 
-const orAll = (kept, words) => (kept.length > 0 ? kept : words);
+const isPlaceholder = (word, index, words) => {
+  // "a few" differs from "few", and the last word of "vitamin A" is no article.
+  const isLastWord = index === words.length - 1;
+  if (
+    /^an?$/.test(word) &&
+    (isLastWord || KEEP_THEIR_ARTICLE.has(words[index + 1]))
+  ) {
+    return false;
+  }
+  return PLACEHOLDERS.has(word) || (index > 0 && LATER_PLACEHOLDERS.has(word));
+};
 
-/** The words that tell a phrase apart: "to brush one's teeth" → brush, teeth. */
-export const phraseOf = words => {
+/** Reduces `words` to those that identify the phrase: "to brush one's teeth" → brush, teeth. */
+export const parsePhrase = words => {
   const hasTo = words.length > 1 && words[0] === 'to';
   const afterTo = hasTo ? words.slice(1) : words;
   const hasBe = afterTo.length > 1 && afterTo[0] === 'be';
   const rest = hasBe ? afterTo.slice(1) : afterTo;
-  const kept = rest.filter(
-    (word, index) =>
-      (word === 'a' && KEEP_THEIR_ARTICLE.has(rest[index + 1])) ||
-      !(PLACEHOLDERS.has(word) || (index > 0 && LATER_PLACEHOLDERS.has(word))),
-  );
-  return {words: orAll(kept, rest), isVerb: hasTo && !hasBe};
+  const kept = rest.filter((word, index) => !isPlaceholder(word, index, rest));
+  return {words: kept.length > 0 ? kept : rest, isVerb: hasTo && !hasBe};
 };
 
 export const isContentWord = word =>

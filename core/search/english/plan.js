@@ -1,17 +1,18 @@
 import {KEY, MAX_RESULTS, byCost} from '../indexFormat.js';
 import {americanWord} from './british.js';
-import {formsOf} from './forms.js';
+import {listWordForms} from './forms.js';
 import {
   LONGEST_PHRASE,
   englishWords,
   isContentWord,
-  phraseOf,
+  parsePhrase,
 } from './phrase.js';
 
 // What it costs to reach a verb's sense, or any other, from a form of the word.
 const FORM_COSTS = {
   none: {verb: 0, other: 0},
-  infinitive: {verb: 0, other: 30},
+  infinitive: {verb: 0, other: 45},
+  synonym: {verb: 6, other: 6},
   british: {verb: 8, other: 5},
   plural: {verb: 18, other: 12},
   verb: {verb: 14, other: 45},
@@ -23,7 +24,7 @@ const MOST_WORDS = 12;
 
 const phraseForms = ({words, isVerb}) => {
   const forms = words.flatMap((typed, index) =>
-    formsOf(typed).map(({word, inflection}) => ({
+    listWordForms(typed).map(({word, inflection}) => ({
       letters: words.map((other, at) => (at === index ? word : other)).join(''),
       inflection: isVerb && inflection === 'none' ? 'infinitive' : inflection,
     })),
@@ -75,10 +76,10 @@ const inEveryList = lists =>
  * gives the senses that are the query (`exact`) and those that hold or complete it.
  */
 export const planEnglish = query => {
-  const phrase = phraseOf(englishWords(query).slice(0, MOST_WORDS));
+  const phrase = parsePhrase(englishWords(query).slice(0, MOST_WORDS));
   const meanings = meaningCosts(phrase);
   const mentions = phrase.words.filter(isContentWord).map(typed =>
-    formsOf(typed)
+    listWordForms(typed)
       .filter(({inflection}) => inflection !== 'degree')
       .map(({word}) => KEY.mention(word)),
   );
