@@ -3,6 +3,8 @@ import path from 'node:path';
 import Database from 'better-sqlite3';
 import {PACK_FORMAT_VERSION} from '../core/pack/format.js';
 import {writeAudio} from './audio/index.js';
+import {CHARACTER_CREDITS, readCharacterNotices} from './characters/credits.js';
+import {writeCharacters} from './characters/index.js';
 import {compile} from './compile.js';
 import {writeSearchIndex} from './search-index/index.js';
 import {sha256} from './sha256.js';
@@ -18,14 +20,21 @@ const fill = async (database, {sources, voice, cacheDirectory, log}) => {
   log(`Indexing ${entries.length.toLocaleString('en')} entries`);
   await writeSearchIndex(database, {entries, sentences});
 
+  log('Writing strokes');
+  writeCharacters(database, {entries});
+
   log('Encoding audio');
   await writeAudio(database, {entries, voice, cacheDirectory});
 
   writeMeta(database, {
     formatVersion: PACK_FORMAT_VERSION,
     entries: entries.length,
-    credits: [...creditsFor(sources.creditIds), ...voice.credits],
-    notices: sources.notices,
+    credits: [
+      ...creditsFor(sources.creditIds),
+      ...voice.credits,
+      ...CHARACTER_CREDITS,
+    ],
+    notices: {...sources.notices, ...readCharacterNotices()},
   });
 };
 

@@ -1,6 +1,8 @@
+import {createRecognizer} from '../handwriting/index.js';
 import {search} from '../search/index.js';
 import {segment} from '../segmentation/index.js';
 import {readAudio} from '../speech/index.js';
+import {readCharacter} from './characters.js';
 import {readEntry} from './entry.js';
 import {toSentence} from './sentence.js';
 import {createStore} from './store.js';
@@ -52,6 +54,10 @@ export const openDictionary = connection => {
       ).map(toWord),
 
     hskWords: async level => (await store.hskRows(level)).map(toWord),
+
+    getCharacter: character => readCharacter({connection, store}, character),
+
+    recognizeDrawing: createRecognizer(connection),
 
     audio: audioKey => readAudio(connection, audioKey),
   };

@@ -1,3 +1,4 @@
+import {decodeHex} from '../sql/decodeHex.js';
 import {waysToSay} from './clipNames.js';
 
 // Each word takes the first of its ways whose clips are all in the pack. Bytes
@@ -17,19 +18,9 @@ const CLIPS_OF_WORDS = `
   CROSS JOIN audio_banks AS bank ON bank.id = clip.bankId
   ORDER BY word.key, part.key`;
 
-const digitAt = (hex, index) => {
-  const code = hex.charCodeAt(index);
-  return code < 65 ? code - 48 : code - 55;
-};
-
-const bytesOfHex = hex =>
-  new Uint8Array(hex.length / 2).map(
-    (_, index) => digitAt(hex, index * 2) * 16 + digitAt(hex, index * 2 + 1),
-  );
-
 /** The MP3 of a key, joined from the pack's clips; empty if it says nothing. */
 export const readAudio = async (connection, audioKey) => {
   const ways = JSON.stringify(waysToSay(audioKey));
   const clips = await connection.all(CLIPS_OF_WORDS, [ways]);
-  return bytesOfHex(clips.map(clip => clip.hex).join(''));
+  return decodeHex(clips.map(clip => clip.hex).join(''));
 };

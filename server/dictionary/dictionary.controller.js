@@ -11,6 +11,10 @@ import {
   StreamableFile,
 } from '@nestjs/common';
 import {
+  characterSchema,
+  drawingSchema,
+} from '../../core/validation/characters.js';
+import {
   annotateSchema,
   audioSchema,
   entrySchema,
@@ -86,6 +90,19 @@ export class DictionaryController {
   @Bind(Param({schema: hskWordsSchema}))
   async hskWords({level}) {
     return {words: await this.dictionary.hskWords(level)};
+  }
+
+  @Get('characters/:character')
+  @Bind(Param({schema: characterSchema}))
+  getCharacter({character}) {
+    return this.dictionary.getCharacter(character);
+  }
+
+  @Post('recognize')
+  @HttpCode(200)
+  @Bind(Body({schema: drawingSchema}))
+  async recognizeDrawing({strokes}) {
+    return {characters: await this.dictionary.recognizeDrawing(strokes)};
   }
 
   @Get('audio')

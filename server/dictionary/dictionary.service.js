@@ -55,6 +55,14 @@ export class DictionaryService {
     return this.current().hskWords(level);
   }
 
+  async getCharacter(character) {
+    return this.current().getCharacter(character);
+  }
+
+  async recognizeDrawing(strokes) {
+    return this.current().recognizeDrawing(strokes);
+  }
+
   async audio(audioKey) {
     return this.current().audio(audioKey);
   }

@@ -1,1 +1,3 @@
-export const charactersFeature = {};
+import {CharacterScreen} from './CharacterScreen.js';
+
+export const charactersFeature = {screens: {Character: CharacterScreen}};

@@ -90,6 +90,11 @@ export const remoteDictionary = {
 
   hskWords: async level => (await get(`hsk/${level}`)).words,
 
+  getCharacter: character => get(`characters/${encodeURIComponent(character)}`),
+
+  recognizeDrawing: async strokes =>
+    (await post('recognize', {strokes})).characters,
+
   audio: async key => {
     const send = key.length > LONGEST_KEY_IN_ADDRESS ? post : get;
     return new Uint8Array(

@@ -1,10 +1,15 @@
 import {StyleSheet, View} from 'react-native';
-import {HskTag, RegisterTag, Row, Tag} from '../../../components/index.js';
+import {
+  HskTag,
+  RegisterTag,
+  Row,
+  Tag,
+  WordSection,
+} from '../../../components/index.js';
 import {size} from '../../../theme/index.js';
 import {Characters} from './Characters.js';
 import {Examples} from './Examples.js';
 import {MeasureWords} from './MeasureWords.js';
-import {WordSection} from './Section.js';
 import {Senses} from './Senses.js';
 import {Sources} from './Sources.js';
 

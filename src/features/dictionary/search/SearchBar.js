@@ -3,7 +3,7 @@ import {IconButton, TextField} from '../../../components/index.js';
 import {size} from '../../../theme/index.js';
 import {rememberSearch} from './searchHistory.js';
 
-export const SearchBar = ({search, onFocus, children}) => (
+export const SearchBar = ({search, shouldFocusOnClear, onFocus, children}) => (
   <TextField
     key={search.preset.key}
     ref={search.inputRef}
@@ -27,7 +27,7 @@ export const SearchBar = ({search, onFocus, children}) => (
         label="Clear search"
         fill={null}
         color="muted"
-        onPress={() => search.replace('', {focus: true})}
+        onPress={() => search.replace('', {focus: shouldFocusOnClear})}
       />
     )}
     {children}
