@@ -1,0 +1,1 @@
+export const deleteCachedFile = uri => URL.revokeObjectURL(uri);
