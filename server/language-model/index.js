@@ -1,10 +1,11 @@
 /**
- * A language model is `{name, contextTokens, stream(request)}`, or null where
- * there is none.
+ * A language model is `{name, contextTokens, stream(request)}`, or null when none
+ * is configured.
  *
- * A request is `{messages: [{role, content}], maxTokens, temperature, signal}`
- * with the roles `system`, `user` and `assistant`. `stream` yields the reply in
- * pieces. It throws a ModelError, or the signal's reason once that aborts.
+ * A request is `{messages: [{role, content}], maxTokens, temperature, signal,
+ * userId}` with the roles `system`, `user` and `assistant`; `signal` and `userId`
+ * are optional. `stream` yields text chunks. It throws a ModelError, or
+ * `signal.reason` once the signal aborts.
  */
 
 /** `code` is `busy` (a full queue), `too_long` (for the context) or `failed`. */
@@ -16,10 +17,3 @@ export class ModelError extends Error {
     this.code = code;
   }
 }
-
-/** The whole reply to a request. */
-export const complete = async (model, request) => {
-  let reply = '';
-  for await (const piece of model.stream(request)) reply += piece;
-  return reply;
-};
