@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {beforeEach, test} from 'node:test';
-import {DAY_MS} from '../../core/scheduler/index.js';
+import {DAY_MS} from '../../core/access/index.js';
 import {at, card, HOTPOT, log, star, times} from '../support/studyRecords.js';
 import {createMemoryApi} from '../support/sync/memoryApi.js';
 import {Crash, createStudyDevice} from '../support/sync/studyDevice.js';

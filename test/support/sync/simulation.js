@@ -1,8 +1,8 @@
 import assert from 'node:assert/strict';
 import fc from 'fast-check';
+import {DAY_MS} from '../../../core/access/index.js';
 import {
   answerCard,
-  DAY_MS,
   GRADES,
   newCard,
   voidOf,
