@@ -2,12 +2,24 @@ import {hasHanzi} from '../segmentation/index.js';
 
 const BRACKETED = /[[(（【]([^[\]()（）【】]*)[\])）】]/g;
 const BOTH_SCRIPTS = /^([^[\]]+)\[([^[\]]+)\]$/;
-const LIST_MARK = /^(\d+[.)、．](?!\d)|[-*•·])\s*/;
+const LIST_MARK = /^([\d０-９]+[.)、．）](?!\d)|[-*•·①-⑳])\s*/;
 const SENTENCE_END = /([。！？]|\p{Script=Han}[.!?])["”」]?$/u;
+const TWO_LATIN_WORDS = /\p{Script=Latin}{2} \p{Script=Latin}{2}/u;
 
 const isOnlyChinese = text =>
   !/[\p{Script=Latin}[(（【/|｜]/u.test(text) ||
-  (SENTENCE_END.test(text) && !/[a-z]{2} [a-z]{2}/i.test(text));
+  (SENTENCE_END.test(text) && !TWO_LATIN_WORDS.test(text));
+
+const TONE_MARK = /[āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ]/;
+
+/** Returns the index after the last hanzi run that precedes any pinyin following `startIndex`. */
+const findHeadwordEnd = (runs, startIndex) => {
+  const pinyinIndex = runs.findIndex(
+    (run, index) => index > startIndex && TONE_MARK.test(run),
+  );
+  const candidateRuns = pinyinIndex < 0 ? runs : runs.slice(0, pinyinIndex);
+  return candidateRuns.findLastIndex(hasHanzi) + 1;
+};
 
 /** Parts a cell such as `1. 火锅 (huǒguō) hotpot` into its headword and the notes around it. */
 export const readCell = cell => {
@@ -29,7 +41,7 @@ export const readCell = cell => {
     /([^\p{L}\p{N}]+)/u,
   );
   const start = runs.findIndex(hasHanzi);
-  const end = runs.findLastIndex(hasHanzi) + 1;
+  const end = findHeadwordEnd(runs, start);
   const [headword, ...spellings] = runs
     .slice(start, end)
     .join('')

@@ -7,6 +7,8 @@ const WORD_LABEL =
 const OTHER_LABEL =
   /^(pinyin|reading|pronunciation|english|meanings?|definitions?|translation|gloss|back|拼音|英文|英语|英語|意思|释义|釋義|翻译|翻譯)$/i;
 
+const STARTS_WITH_LATIN = /^\p{Script=Latin}/u;
+
 const LIST_TITLE =
   /^第.{1,3}[课課周週章]|(生[词詞]|[单單][词詞]|[词詞][汇彙语語])[表本]?$/;
 
@@ -22,13 +24,14 @@ export const countTitles = rows => {
   const top = rows.slice(0, MOST_TITLE_ROWS + 1);
   const isTable = rows.filter(isWide).length >= rows.length / 2;
   const isTitle = (row, index) => {
-    const {headword, isBare} = readCell(row.cells.find(Boolean));
+    const cell = row.cells.find(Boolean);
+    const {headword, isBare} = readCell(cell);
     const namesTheList = WORD_LABEL.test(headword) || LIST_TITLE.test(headword);
     return (
       !isWide(row) &&
       (top.slice(index).some(isHeaderRow) ||
         (index === 0 && namesTheList) ||
-        (isTable && !isBare))
+        (isTable && !isBare && STARTS_WITH_LATIN.test(cell)))
     );
   };
   return Math.max(

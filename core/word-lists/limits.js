@@ -1,8 +1,13 @@
+import {SNAPSHOT_LIMITS} from '../sync/snapshot.js';
+
 export const MAX_ROWS = 50_000;
 export const MAX_BYTES = 10 * 1024 * 1024;
 
 /** A list that can't be read. Its message says what to do about it. */
 export class WordListError extends Error {}
+
+export const isWithinLengthLimit = headword =>
+  headword.length <= SNAPSHOT_LIMITS.simplified;
 
 export const checkSize = bytes => {
   if (bytes > MAX_BYTES) {
@@ -15,7 +20,7 @@ export const checkSize = bytes => {
 export const checkRowCount = count => {
   if (count > MAX_ROWS) {
     throw new WordListError(
-      'That list has over 50,000 rows. Split it, and import one part at a time.',
+      'That list has over 50,000 rows or words. Split it, and import one part at a time.',
     );
   }
 };

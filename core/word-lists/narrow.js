@@ -21,6 +21,9 @@ const soundCost = (readings, word) => {
   return Math.min(MISMATCH_COST, ...costs.filter(cost => cost !== null));
 };
 
+const splitSenses = text =>
+  text.split(/[;,/]/).map(sense => sense.trim().replace(/^to /, ''));
+
 const keepBest = (words, costOf) => {
   const costs = words.map(word => Number(costOf(word)));
   return words.filter((_, index) => costs[index] === Math.min(...costs));
@@ -32,11 +35,13 @@ export const narrowByNotes = (words, {headword, notes}) => {
     return words;
   }
   const readings = notes.flatMap(readingsIn);
+  const senses = notes.flatMap(splitSenses).filter(Boolean);
   return [
     word => soundCost(readings, word),
     word => ![word.simplified, word.traditional].includes(headword),
     word => !notes.includes(word.traditional),
     word => !notes.includes(word.gloss),
+    word => !splitSenses(word.gloss).some(sense => senses.includes(sense)),
     // A list that gives 高 means the word, not the surname that sounds the same.
     word =>
       word !== words[0] &&

@@ -6,7 +6,7 @@ import {readTable} from './table.js';
 
 const LONGEST_WORD = 12;
 
-const ONLY_HANZI = /^[\p{Script=Han}、]*$/u;
+const WORD_CHARACTERS = /^[\p{Script=Han}A-Z\d、]+$/u;
 
 const filled = cells => cells.filter(Boolean);
 
@@ -53,6 +53,15 @@ const itemOf = (row, column) => {
   };
 };
 
+const isChineseWord = cell => hasHanzi(cell) && WORD_CHARACTERS.test(cell);
+
+// Up to two thirds, the cells may be columns: simplified, traditional and pinyin.
+const isRowOfWords = row => {
+  const cells = filled(row.cells);
+  const wordCount = cells.filter(isChineseWord).length;
+  return cells.length > 1 && wordCount * 3 > cells.length * 2;
+};
+
 const everyCellAsItem = ({line, cells}) =>
   filled(cells.flatMap(cell => cell.split('、'))).map(headword => ({
     line,
@@ -78,12 +87,10 @@ export const parseWordList = text => {
     .slice(countTitles(unremarked))
     .filter(row => !isHeaderRow(row));
 
-  // With nothing but hanzi there are no columns, only several words to a line.
-  const isLoose = rows.every(row => row.cells.every(c => ONLY_HANZI.test(c)));
   const column = headwordColumnOf(rows);
-  const items = isLoose
-    ? rows.flatMap(everyCellAsItem)
-    : rows.map(row => itemOf(row, column));
+  const items = rows.flatMap(row =>
+    isRowOfWords(row) ? everyCellAsItem(row) : itemOf(row, column),
+  );
   checkRowCount(items.length);
 
   const read = new Set(rows);

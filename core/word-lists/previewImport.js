@@ -2,22 +2,13 @@ import {phraseId} from '../pack/ids.js';
 import {phraseOf} from '../phrases.js';
 import {plainPinyin} from '../pinyin/index.js';
 import {hasHanzi} from '../segmentation/index.js';
-import {SNAPSHOT_LIMITS} from '../sync/snapshot.js';
-import {WordListError} from './limits.js';
-import {narrowByNotes} from './narrow.js';
+import {isWithinLengthLimit, WordListError} from './limits.js';
+import {mapInBatches} from './mapInBatches.js';
+import {matchItems} from './matchItems.js';
 import {parseWordList} from './parseWordList.js';
 
-const inBatches = async (all, size, ask) => {
-  const answers = [];
-  for (let start = 0; start < all.length; start += size) {
-    answers.push(await ask(all.slice(start, start + size)));
-  }
-  return answers.flat();
-};
-
-const fits = ({headword}) => headword.length <= SNAPSHOT_LIMITS.simplified;
-
-export const canBePhrase = item => fits(item) && hasHanzi(item.headword);
+export const canBePhrase = item =>
+  isWithinLengthLimit(item.headword) && hasHanzi(item.headword);
 
 /**
  * Sorts every row of a list into `matched`, `ambiguous`, `notFound`, `already`
@@ -31,13 +22,7 @@ export const previewImport = async (text, {dictionary, starredIds}) => {
       'There are no words in that. Put one on each line.',
     );
   }
-  const spelled = await inBatches(items, 2000, batch =>
-    dictionary.match(batch.map(item => (fits(item) ? item.headword : ''))),
-  );
-  const rows = items.map((item, index) => ({
-    ...item,
-    words: narrowByNotes(spelled[index], item),
-  }));
+  const rows = await matchItems(items, dictionary);
   const firstWord = rows.findIndex(
     row => row.words.length > 0 || hasHanzi(row.headword),
   );
@@ -60,10 +45,10 @@ export const previewImport = async (text, {dictionary, starredIds}) => {
     if (ids.some(id => seen.has(id))) {
       return 'already';
     }
+    seen.add(ids[0]);
     if (words.length === 0) {
       return 'notFound';
     }
-    seen.add(ids[0]);
     return words.length === 1 ? 'matched' : 'ambiguous';
   };
   rows.forEach((row, index) => preview[groupOf(row, index)].push(row));
@@ -91,7 +76,7 @@ export const wordsToImport = async (
   {dictionary, starredIds, choices = new Map(), withPhrases = false},
 ) => {
   const unknown = withPhrases ? preview.notFound.filter(canBePhrase) : [];
-  const sentences = await inBatches(unknown, 200, batch =>
+  const sentences = await mapInBatches(unknown, 200, batch =>
     dictionary.annotate(batch.map(row => row.headword)),
   );
   const seen = new Set(starredIds);

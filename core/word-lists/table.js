@@ -13,8 +13,8 @@ const ANKI_SEPARATORS = {
   space: ' ',
 };
 
-// Anki's settings begin with #, and Pleco's categories with //.
-const REMARK = /^(#|\/\/)/;
+// Anki headers start with #, Pleco categories with //, Markdown code fences with ```.
+const REMARK = /^(#|\/\/|```)/;
 
 const delimiterOf = text => {
   const named = text.match(/^#separator: ?(\w+)/im)?.[1].toLowerCase();
@@ -58,6 +58,8 @@ const parse = (text, options) => {
     ...options,
     newline: '\n',
     step: ({data: cells, errors}) => {
+      // A single line can hold the whole list, one word per cell.
+      checkRowCount(cells.length);
       const joined = cells.join('');
       hasStrayQuote ||= errors.length > 0;
       if (joined.trim()) {
@@ -85,7 +87,7 @@ const parseRows = text => {
  * rows are left out, and so are the columns where Anki names its deck and tags.
  */
 export const readTable = source => {
-  const text = source.replace(/^\ufeff/, '').replace(/\r*\n|\r/g, '\n');
+  const text = source.replace(/^\ufeff/, '').replace(/\r{0,2}\n|\r/g, '\n');
   const ankiColumns = [
     ...text.matchAll(/^#(?:guid|notetype|deck|tags) column: ?(\d+)/gm),
   ].map(([, number]) => number - 1);
