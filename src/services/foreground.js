@@ -1,11 +1,17 @@
 import {AppState} from 'react-native';
 
-/** Calls back each time the learner returns to the app. Gives the unsubscriber. */
-export const onForeground = listener => {
+const subscribeToAppState = (expectedState, listener) => {
   const subscription = AppState.addEventListener('change', state => {
-    if (state === 'active') {
+    if (state === expectedState) {
       listener();
     }
   });
   return () => subscription.remove();
 };
+
+/** Calls `listener` when the app becomes active. Returns the unsubscribe function. */
+export const onForeground = listener => subscribeToAppState('active', listener);
+
+/** Calls `listener` when the app enters the background. Returns the unsubscribe function. */
+export const onBackground = listener =>
+  subscribeToAppState('background', listener);

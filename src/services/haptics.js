@@ -1,5 +1,16 @@
-import {ImpactFeedbackStyle, impactAsync} from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import {Platform} from 'react-native';
 
-// A device with no haptics refuses, which is nothing to tell the learner.
-export const lightTap = () =>
-  impactAsync(ImpactFeedbackStyle.Light).catch(() => {});
+// On Android, impactAsync drives the Vibrator, which Expo advises against for haptics.
+const playLightImpact = () =>
+  Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+
+// The call rejects on a device with no haptic hardware, which needs no handling.
+export const lightTap = () => playLightImpact().catch(() => {});

@@ -3,12 +3,12 @@ import {createSyncLoop, exchange} from '../../../core/sync/index.js';
 import {now} from '../../config/outside.js';
 import {createAccountStore} from '../../store/accountStore.js';
 import {createSyncApi} from '../api/sync.js';
-import {onForeground} from '../foreground.js';
+import {onBackground, onForeground} from '../foreground.js';
 import {onReconnect} from '../network.js';
 import {onStudyChange} from '../study/index.js';
 import {fillWords} from './fillWords.js';
 
-const FLUSH_PATIENCE_MS = 8000;
+const FLUSH_TIMEOUT_MS = 8000;
 
 /** `waiting` counts the records that the server lacks, the `refused` among them. */
 export const useSyncStatus = createAccountStore({
@@ -26,7 +26,7 @@ export const flushSync = async () => {
   let timer;
   await Promise.race([
     syncNow().catch(() => {}),
-    new Promise(resolve => (timer = setTimeout(resolve, FLUSH_PATIENCE_MS))),
+    new Promise(resolve => (timer = setTimeout(resolve, FLUSH_TIMEOUT_MS))),
   ]);
   clearTimeout(timer);
   return useSyncStatus.getState().waiting;
@@ -65,6 +65,12 @@ export const startSync = async store => {
   const subscriptions = [
     onReconnect(loop.runNow),
     onForeground(loop.runNow),
+    // Timers stop in the background, so a debounced sync would not start.
+    onBackground(() => {
+      if (useSyncStatus.getState().waiting > 0) {
+        loop.runNow();
+      }
+    }),
     onStudyChange(({pulled}) => {
       if (!pulled) {
         loop.runSoon();

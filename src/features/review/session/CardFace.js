@@ -1,4 +1,4 @@
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {isInSteps} from '../../../../core/scheduler/index.js';
 import {Button, IconButton, Row, Tag} from '../../../components/index.js';
 import {size} from '../../../theme/index.js';
@@ -12,7 +12,7 @@ const tagOf = ({card, mode}) => {
   return {title: isInSteps(card) ? 'Once more' : MODE_NAMES[mode].title};
 };
 
-/** What both sides of a card have: its tag, its options, and room that scrolls. */
+/** The layout shared by both card faces: a header row above centred `children`. */
 export const CardFace = ({question, hasStar, onMenu, onKnown, children}) => (
   <>
     <Row gap={0} style={styles.top}>
@@ -26,14 +26,14 @@ export const CardFace = ({question, hasStar, onMenu, onKnown, children}) => (
         onPress={onMenu}
       />
     </Row>
-    <ScrollView contentContainerStyle={styles.body}>
+    <View style={styles.body}>
       <View style={styles.content}>{children}</View>
       <View style={styles.bottom}>
         {question.card.state === 'new' && (
           <Button kind="link" title="I already know this" onPress={onKnown} />
         )}
       </View>
-    </ScrollView>
+    </View>
   </>
 );
 

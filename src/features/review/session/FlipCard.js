@@ -1,5 +1,5 @@
 import {useEffect, useState} from 'react';
-import {Pressable, View} from 'react-native';
+import {Pressable, ScrollView, View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
   clamp,
@@ -33,13 +33,19 @@ const Face = ({angle, offset, isShowing, onPress, testID, children}) => {
       aria-hidden={!isShowing}
       inert={!isShowing}
       style={[styles.face, !isShowing && styles.away, turned]}>
-      <Pressable
-        accessible={false}
-        tabIndex={-1}
-        style={styles.target}
-        onPress={onPress}>
-        {children}
-      </Pressable>
+      {/* A native ScrollView does not scroll while an ancestor is the touch responder. */}
+      <ScrollView
+        alwaysBounceVertical={false}
+        style={styles.scrollView}
+        contentContainerStyle={styles.scrollContent}>
+        <Pressable
+          accessible={false}
+          tabIndex={-1}
+          style={styles.target}
+          onPress={onPress}>
+          {children}
+        </Pressable>
+      </ScrollView>
     </Animated.View>
   );
 };
@@ -79,8 +85,8 @@ export const FlipCard = ({front, back, isRevealed, onReveal}) => {
         restingAngle + clamp(dragged, -MOST_DRAG_DEGREES, MOST_DRAG_DEGREES),
       );
     })
-    .onEnd(({translationX}) => {
-      if (Math.abs(translationX) >= SWIPE_DISTANCE) {
+    .onEnd(({translationX}, wasReleased) => {
+      if (wasReleased && Math.abs(translationX) >= SWIPE_DISTANCE) {
         scheduleOnRN(flip, Math.sign(translationX));
       } else {
         angle.set(withTiming(restingAngle, FLIP));
@@ -120,5 +126,7 @@ const useStyles = makeStyles(colors => ({
     backgroundColor: colors.card,
   },
   away: {pointerEvents: 'none'},
-  target: {flex: 1, outlineStyle: 'solid', outlineWidth: 0},
+  scrollView: beanCorners(radius.sheet),
+  scrollContent: {flexGrow: 1},
+  target: {flexGrow: 1, outlineStyle: 'solid', outlineWidth: 0},
 }));
