@@ -4,7 +4,6 @@ export const ASPECT_NOTES = [
     words: ['了'],
     topic: /\ble\b|past tense|completed action|过去时/,
     pattern: /了[一两三四五六七八九十几很]/,
-    slip: /(每天|常常|经常|总是)[^，。？]*(?<![为除得不])了(?!解)/,
     text: 'Straight after a verb, 了 shows that the action is complete, usually with a count or a specific object. It is not a past tense: habits and states in the past take no 了.',
     examples: [
       '我买**了**三本书。 I bought three books.',
@@ -14,8 +13,8 @@ export const ASPECT_NOTES = [
   {
     title: '了 at the end of a sentence',
     words: ['了'],
-    topic: /\ble\b|change of state|no longer|any ?more\b(?! examples)/,
-    pattern: /(?<!太.{1,2})了([。！？.!?吗]|$)/,
+    topic: /\ble\b|change of state|no longer|anymore/,
+    pattern: /(?<!太.{1,2})了吗?(?![一-鿿])/,
     text: 'At the end of a sentence, 了 reports a new situation: something is so now that was not before. 不…了 means "no longer".',
     examples: [
       '天黑**了**。 It has got dark.',
@@ -70,7 +69,6 @@ export const ASPECT_NOTES = [
     title: '不 and 没',
     words: ['不', '没', '没有'],
     topic: /\b(bu|mei|meiyou)\b|negat(e|ive|ion)|否定/,
-    slip: /不有(?![趣名用意])|没是|没有?[去吃看买来做喝写]了/,
     text: '不 negates habits, wishes, adjectives and the future. 没 says that something did not happen or has not happened yet, and it replaces 了. 有 always takes 没, and 是 always takes 不.',
     examples: [
       '我**不**吃肉。 I do not eat meat.',

@@ -3,7 +3,6 @@ export const COMPLEMENT_NOTES = [
     title: '的, 得 and 地',
     words: ['的', '得', '地'],
     topic: /\bde\b|possessi|adverb/,
-    slip: /[跑走说写唱做睡]的(很|非常|太|真)[快慢好早晚]/,
     text: 'All three are said "de". 的 comes before a noun and links it to its owner or description. 地 comes before a verb and gives the manner. 得 comes after a verb and says how well it is done.',
     examples: [
       '这是我**的**杯子。 This is my cup.',
@@ -16,7 +15,6 @@ export const COMPLEMENT_NOTES = [
     words: ['得'],
     topic: /degree|complements?\b|how well|程度|补语/,
     pattern: /(?<![觉记])得(很|非常|不太|真|太)/,
-    slip: /(说中文|说汉语|说英语|写汉字|唱歌|做饭|开车)(得|很好|很快)/,
     text: 'To say how well something is done, put 得 and an adjective straight after the verb. If the verb has an object, repeat the verb or move the object forward.',
     examples: [
       '你说中文**说得很好**。 You speak Chinese well.',
@@ -60,7 +58,6 @@ export const COMPLEMENT_NOTES = [
     words: ['多久', '小时'],
     topic:
       /duration|how long|for \w+ (hours?|days?|weeks?|months?|years?)|时量/,
-    slip: /(中文|汉语|英语|电视|睡觉)了?[一两三四五六七八九十半\d]+个?(年|月|天|小时|分钟)(?!了)/,
     text: 'A length of time goes after the verb and before its object, with no word for "for". A second 了 at the end means that it is still going on.',
     examples: [
       '我看了**两个小时**电视。 I watched television for two hours.',
@@ -71,7 +68,6 @@ export const COMPLEMENT_NOTES = [
     title: 'How many times',
     words: ['次', '遍'],
     topic: /how many times|twice|\w+ times\b|动量/,
-    slip: /[吃去看喝][^了过，。？]{2,4}[了过][一两三四五几\d]+[次遍]/,
     text: 'A count of times follows the verb and its 了 or 过, and usually comes before the object. 次 counts occasions; 遍 means all the way through.',
     examples: [
       '我上周吃**了两次**饺子。 I had dumplings twice last week.',
@@ -82,7 +78,6 @@ export const COMPLEMENT_NOTES = [
     title: 'Separable verbs',
     words: ['见面', '结婚', '帮忙'],
     topic: /separable|verb-object|离合/,
-    slip: /(见面|结婚|帮忙|聊天)了?[我你他她]/,
     text: 'Words such as 见面, 结婚 and 帮忙 already hold an object, so no other may follow. Bring the person in with 跟, or put them in the middle, where 了, 过 and counts also go.',
     examples: [
       '我明天**跟他见面**。 I am meeting him tomorrow.',

@@ -3,7 +3,6 @@ export const LINKING_NOTES = [
     title: '也 and 都',
     words: ['也', '都'],
     topic: /\b(ye|dou)\b|(say|for) .?(also|both|all)\b/,
-    slip: /(^|[^\p{Script=Han}])[也都](我|你|他|她)/u,
     text: '也 (also) and 都 (all) go after the subject and before the verb, never first or last. Together the order is 也都. 都不 is "none", and 不都 "not all".',
     examples: [
       '我**也**喜欢猫。 I like cats too.',
@@ -15,7 +14,6 @@ export const LINKING_NOTES = [
     words: ['跟', '而且'],
     topic:
       /(say|for) .?and\b|(^|[^\p{Script=Han}])和([^\p{Script=Han}“"「]|$)/u,
-    slip: /[，,]和[我你他她]/,
     text: '和 and 跟 join nouns. Between clauses use a comma, with 也, 还, 而且 or 然后 if needed.',
     examples: [
       '我买了苹果**和**香蕉。 I bought apples and bananas.',
@@ -59,7 +57,6 @@ export const LINKING_NOTES = [
     title: '越来越, 一边 and 又…又',
     words: ['越', '越来越', '一边'],
     topic: /more and more|the more\b|at the same time|\b(yue|yibian)\b/,
-    slip: /越来越(很|非常)/,
     text: '越来越 is "more and more", and takes no 很. 越 A 越 B is "the more A, the more B". 一边…一边 joins two actions done at once, and 又…又 two qualities.',
     examples: [
       '天气**越来越**热了。 It is getting hotter and hotter.',
@@ -70,7 +67,6 @@ export const LINKING_NOTES = [
     title: '从, 离 and 到',
     words: ['从', '离', '往'],
     topic: /\b(cong|li)\b|distance|far from|(say|for) .?from\b/,
-    slip: /从[^，。？到]{1,5}很[远近]/,
     text: '从 marks where a movement or a period starts, and 到 where it ends. 离 gives the distance between two points, with no movement.',
     examples: [
       '我**从**九点工作**到**五点。 I work from nine to five.',
@@ -81,7 +77,6 @@ export const LINKING_NOTES = [
     title: '给, 对 and 让',
     words: ['给', '对', '让'],
     topic: /\b(gei|dui|rang)\b|preposition|causative|interested in|介词/,
-    slip: /感兴趣[^\s。，！？.,!?的吗了吧呢]/,
     text: '给 (to, for) and 对 (towards, about) come before the verb, with their object. 让 is to let or make someone do something.',
     examples: [
       '我**对**书法很感兴趣。 I am interested in calligraphy.',

@@ -3,7 +3,6 @@ export const SENTENCE_NOTES = [
     title: 'Time and place come before the verb',
     words: ['在'],
     topic: /word order|sentence structure|time (word|expression|phrase)|语序/,
-    slip: /(吃饭|工作|学习|看书|上班|中文)在|[去吃看来买][^，。？]{0,5}(明天|昨天|今天|每天)([。.!]|$)/,
     text: 'The usual order is subject, time, place, verb, object. Unlike in English, when and where come before the verb. The time may also open the sentence.',
     examples: [
       '我**明天**去上海。 I am going to Shanghai tomorrow.',
@@ -14,7 +13,6 @@ export const SENTENCE_NOTES = [
     title: 'Adjectives take 很, not 是',
     words: ['很', '是'],
     topic: /\bhen\b|adjective|形容词/,
-    slip: /[我你他她们]是很?(高兴|忙|累|饿|好|高|漂亮|冷|热)([。.!]|$)/,
     text: '是 links two nouns. An adjective needs no 是: put 很 before it, which here hardly means "very". A bare adjective suggests a comparison.',
     examples: ['我**很**忙。 I am busy.', '他**是**医生。 He is a doctor.'],
   },
@@ -23,7 +21,6 @@ export const SENTENCE_NOTES = [
     words: ['把'],
     topic: /\bba (sentence|construction|structure)|把字句/,
     pattern: /(?<![一两这那几])把/,
-    slip: /把[^，。？]{1,5}[吃看做写放关开喝洗]([。.!]|$)/,
     text: '把 moves a known object before the verb, to say what is done to it. The verb cannot stand bare: add a result, a place or 了. 不, 没 and 别 go before 把.',
     examples: [
       '请**把**门关上。 Please close the door.',
@@ -47,7 +44,6 @@ export const SENTENCE_NOTES = [
     topic:
       /\bbi\b|compar(ison|ative)|compare (two )?(things|people)|er than\b|superlative|比字句|比较句/,
     pattern: /比(?![较如赛])/,
-    slip: /比(?![较如赛])[^，。？]{1,5}(很|非常)/,
     text: 'Say A 比 B and then the adjective, never with 很 or 非常. The size of the gap follows the adjective. For "not as…as", use A 没有 B. 更 is "even more" and 最 "most".',
     examples: [
       '今天**比**昨天冷多了。 Today is much colder than yesterday.',
@@ -69,7 +65,6 @@ export const SENTENCE_NOTES = [
     title: 'Yes-or-no questions',
     words: ['吗'],
     topic: /\bma\b|yes.{1,4}no\b|(ask|form|make) (a )?questions?|疑问句/,
-    slip: /(.)[不没]\1[^，。？?]*吗/,
     text: 'Add 吗 to a statement, or say the verb and then its negative. Use one or the other, never both. Answer by repeating the verb.',
     examples: [
       '你喝茶**吗**？ Do you drink tea?',
@@ -80,7 +75,6 @@ export const SENTENCE_NOTES = [
     title: 'Question words stay in place',
     words: ['谁', '哪儿', '哪里'],
     topic: /question words?|疑问词/,
-    slip: /(叫什么名字|你是谁|你去哪[儿里])吗/,
     text: 'A question word stands where its answer will stand, and the sentence takes no 吗. Before 都 it means "any" or "every".',
     examples: [
       '你想去**哪儿**？ Where do you want to go?',

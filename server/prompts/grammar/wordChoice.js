@@ -3,7 +3,6 @@ export const WORD_CHOICE_NOTES = [
     title: 'Measure words',
     words: ['个', '本', '张', '条', '件', '位'],
     topic: /measure words?|classifier|量词/,
-    slip: /[一两三四五几](书|猫|狗|朋友|苹果|老师)|[一两三四五几]个书(?![包店架])/,
     text: 'A measure word goes between a number, 这 or 那 and the noun. 个 is the general one; 本 is for books, 张 for flat things, 条 for long things, 只 for animals, and 件 for clothes and matters.',
     examples: [
       '我有三**本**书。 I have three books.',
@@ -14,7 +13,6 @@ export const WORD_CHOICE_NOTES = [
     title: '二 and 两',
     words: ['二', '两'],
     topic: /\bliang\b|words for .?two/,
-    slip: /(?<![十第])二[个本张条只件杯岁]/,
     text: 'Use 两 for two of something, before a measure word. Use 二 for counting, in ordinals, and in numbers such as 十二 and 二十.',
     examples: [
       '我有**两**个姐姐。 I have two older sisters.',
@@ -45,7 +43,6 @@ export const WORD_CHOICE_NOTES = [
     title: '就 and 才',
     words: ['就', '才'],
     topic: /\b(jiu|cai)\b|not until/,
-    slip: /(?<![刚人天])才[^，。？]{1,3}了/,
     text: 'After a time, 就 means sooner or more easily than expected, and often takes 了. 才 means later or with more effort, and takes no 了.',
     examples: [
       '他六点**就**起床了。 He was up as early as six.',
@@ -56,7 +53,6 @@ export const WORD_CHOICE_NOTES = [
     title: '再 and 又',
     words: ['再', '又'],
     topic: /(say|for) .?again/,
-    slip: /昨天再|明天又[来去]([。.吧]|$)/,
     text: 'Both mean "again". 再 is for a repeat that has not happened yet. 又 is for one that has, and usually takes 了.',
     examples: [
       '我明天**再**来。 I will come again tomorrow.',
@@ -67,7 +63,6 @@ export const WORD_CHOICE_NOTES = [
     title: '还是 and 或者',
     words: ['还是', '或者'],
     topic: /\b(haishi|huozhe)\b|(say|for) .?or\b/,
-    slip: /你[^，。？吗]*或者[^，。？吗]*[？?]/,
     text: '还是 asks someone to choose between options. 或者 lists options in a statement.',
     examples: [
       '你喝茶**还是**咖啡？ Will you have tea or coffee?',
@@ -78,7 +73,6 @@ export const WORD_CHOICE_NOTES = [
     title: '有点儿 and 一点儿',
     words: ['有点', '有点儿', '一点', '一点儿'],
     topic: /\b(youdian|yidian)r?\b|(say|for) .?a (little|bit)/,
-    slip: /(?<!有)一点儿?(累|贵|忙|冷|热|难)([。.!]|$)/,
     text: '有点儿 goes before an adjective and is a mild complaint. 一点儿 goes after an adjective to compare or ask, or before a noun for a small amount.',
     examples: [
       '我**有点儿**累。 I am a bit tired.',
