@@ -1,0 +1,105 @@
+import {Dependencies, Injectable, Logger} from '@nestjs/common';
+import {stripControlCharacters} from '../../core/validation/tutor.js';
+import {describeError, LANGUAGE_MODEL} from '../common/index.js';
+import {DictionaryService} from '../dictionary/dictionary.service.js';
+import {ModelError} from '../language-model/index.js';
+import {RateLimiter} from '../limits/rateLimiter.js';
+import {createTutorError} from './errors.js';
+import {createEventStream} from './eventStream.js';
+import {generateReply} from './generateReply.js';
+import {LearnerProfileService} from './learnerProfile.service.js';
+import {DAILY_LIMIT} from './limits.js';
+import {TurnsService} from './turns.service.js';
+import {serializeMessage} from './tutor.entities.js';
+
+const API_CODE_BY_MODEL_CODE = {
+  busy: 'tutor_busy',
+  too_long: 'too_long',
+  failed: 'tutor_failed',
+};
+
+@Injectable()
+@Dependencies(
+  LANGUAGE_MODEL,
+  DictionaryService,
+  TurnsService,
+  LearnerProfileService,
+  RateLimiter,
+)
+export class TutorService {
+  logger = new Logger('Tutor');
+
+  constructor(model, dictionary, turns, profiles, limiter) {
+    this.model = model;
+    this.dictionary = dictionary;
+    this.turns = turns;
+    this.profiles = profiles;
+    this.limiter = limiter;
+  }
+
+  async getStatus(user) {
+    const quota = await this.limiter.peek(DAILY_LIMIT, user);
+    return {available: this.model !== null, ...quota};
+  }
+
+  /** An error is an HTTP status before the stream opens, and an event afterwards. */
+  async sendReply(user, request, response) {
+    if (!this.model) throw createTutorError('no_model');
+    const profile = await this.profiles.getProfile(user, request.script);
+    const turn = await this.turns.beginTurn(user, request);
+    const stream = createEventStream(response, {
+      conversationId: turn.conversation.id,
+      conversation: turn.conversation,
+      messages: [turn.question, turn.reply].map(serializeMessage),
+    });
+    const {error, ...reply} = await this.streamDeltas(turn, profile, stream);
+    stream.stopTimers();
+
+    if (!stream.isOpen()) {
+      await this.turns.refundTurn(turn);
+      await this.turns.revertTurn(turn);
+      if (error) throw error;
+      return;
+    }
+    await this.turns.finishTurn(turn, reply);
+    if (error) {
+      await this.turns.refundTurn(turn);
+      stream.sendEvent('error', error.getResponse());
+    } else {
+      stream.sendEvent('done', await this.getStatus(user));
+    }
+    response.end();
+  }
+
+  /** Returns the reply's `{text, status}`, with an `error` if generation failed. */
+  async streamDeltas({user, conversation, history, question}, profile, stream) {
+    let text = '';
+    try {
+      const chunks = generateReply(
+        {model: this.model, dictionary: this.dictionary},
+        {profile, history, about: conversation.about, question: question.text},
+        {signal: stream.signal, userId: user.id},
+      );
+      for await (const chunk of chunks) {
+        text += chunk;
+        stream.sendEvent('delta', {text: chunk});
+      }
+      if (!text.trim()) throw new ModelError('failed', 'The reply is empty');
+      return {text: stripControlCharacters(text), status: 'complete'};
+    } catch (error) {
+      text = stripControlCharacters(text);
+      if (stream.signal.aborted) return {text, status: 'stopped'};
+      return {text, status: 'unfinished', error: this.reportError(error)};
+    }
+  }
+
+  /** Logs `error`, and returns the ApiError for the client. */
+  reportError(error) {
+    if (error instanceof ModelError) {
+      this.logger.warn(error.message);
+      return createTutorError(API_CODE_BY_MODEL_CODE[error.code]);
+    }
+    this.logger.error(describeError(error));
+    return createTutorError('tutor_failed');
+  }
+}
