@@ -2,19 +2,28 @@ import {mkdirSync, mkdtempSync, readFileSync, rmSync} from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import {PACK_FORMAT_VERSION} from '../core/pack/format.js';
-import {writeAudio} from './audio/index.js';
+import {encodeAudio, writeClips} from './audio/index.js';
 import {CHARACTER_CREDITS, readCharacterNotices} from './characters/credits.js';
 import {writeCharacters} from './characters/index.js';
-import {compile} from './compile.js';
+import {compileEntries, linkExamples} from './compile.js';
 import {writeSearchIndex} from './search-index/index.js';
 import {sha256} from './sha256.js';
 import {creditsFor} from './sources/credits.js';
 import {publishPack} from './write/publish.js';
 import {writeMeta, writeTables} from './write/tables.js';
 
-const fill = async (database, {sources, voice, cacheDirectory, log}) => {
-  log('Merging words and linking examples');
-  const {entries, sentences} = compile(sources);
+const populateDatabase = async (
+  database,
+  {sources, voice, cacheDirectory, log},
+) => {
+  log('Merging words');
+  const compiled = compileEntries(sources);
+  // Worker threads encode concurrently. The empty handler defers a rejection to the await below.
+  const clips = encodeAudio({entries: compiled, voice, cacheDirectory});
+  clips.catch(() => {});
+
+  log('Linking examples');
+  const {entries, sentences} = linkExamples(compiled, sources);
   writeTables(database, {entries, sentences});
 
   log(`Indexing ${entries.length.toLocaleString('en')} entries`);
@@ -24,7 +33,7 @@ const fill = async (database, {sources, voice, cacheDirectory, log}) => {
   writeCharacters(database, {entries});
 
   log('Encoding audio');
-  await writeAudio(database, {entries, voice, cacheDirectory});
+  writeClips(database, await clips);
 
   writeMeta(database, {
     formatVersion: PACK_FORMAT_VERSION,
@@ -49,7 +58,7 @@ export const buildPack = async ({directory, log = () => {}, ...inputs}) => {
   const database = new Database(file);
   try {
     database.pragma('journal_mode = MEMORY');
-    await fill(database, {...inputs, log});
+    await populateDatabase(database, {...inputs, log});
     database.exec('VACUUM');
     const version = `${inputs.sources.cedict.date}-${sha256(readFileSync(file)).slice(0, 10)}`;
     writeMeta(database, {version});

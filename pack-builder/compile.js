@@ -5,14 +5,18 @@ import {chooseExamples} from './examples/chooseExamples.js';
 import {parseSentences} from './examples/parseSentences.js';
 import {rankEntries, rerankByUse} from './rank/index.js';
 
-/** Turns what the readers gave into ranked entries and the sentences that use them. */
-export const compile = sources => {
-  const listed = rankEntries(mergeEntries(sources), sources);
-  applyGlosses(listed, sources.content.glosses);
-  finishEntries(listed);
+/** Returns the finished entries, ranked by the frequency lists. */
+export const compileEntries = sources => {
+  const entries = rankEntries(mergeEntries(sources), sources);
+  applyGlosses(entries, sources.content.glosses);
+  finishEntries(entries);
+  return entries;
+};
 
-  const sentences = parseSentences(listed, sources);
-  const entries = rerankByUse(listed, sentences);
+/** Links the entries to their example sentences, and assigns their final ranks. */
+export const linkExamples = (compiledEntries, sources) => {
+  const sentences = parseSentences(compiledEntries, sources);
+  const entries = rerankByUse(compiledEntries, sentences);
   for (const entry of entries) {
     entry.measureWords = entry.measureWordEntries.map(
       word => word.frequencyRank,

@@ -1,7 +1,7 @@
 import {formatReading} from '../../core/pinyin/index.js';
 import {bySimplified, unique} from '../collections.js';
 import {glossOf} from './gloss.js';
-import {registerOf} from './labels.js';
+import {isSexual, registerOf} from './labels.js';
 import {
   findReferenced,
   hasNotation,
@@ -53,10 +53,13 @@ const withLinks = (sense, entry, spellings) => {
   };
 };
 
-const describe = entry => {
+const summarizeSenses = entry => {
   const main = entry.senses.filter(sense => !sense.isSideSense);
   const meanings = main.filter(sense => !sense.pointer);
-  const flagged = meanings.filter(sense => sense.sensitive);
+  const hasSensitiveSense = meanings.some(sense => sense.sensitive);
+  const flagged = meanings.filter(
+    sense => sense.sensitive || (hasSensitiveSense && isSexual(sense)),
+  );
   // One vulgar side sense does not hide an everyday word.
   entry.sensitive = main[0].sensitive
     ? flagged.length * 2 >= meanings.length
@@ -85,6 +88,6 @@ export const finishEntries = entries => {
         findReferenced(reference, spellings),
       ),
     ).filter(Boolean);
-    describe(entry);
+    summarizeSenses(entry);
   });
 };

@@ -1,7 +1,13 @@
 import {pinyin} from 'pinyin-pro';
 import {isValidReading} from '../../core/pinyin/index.js';
 import {addTo, bestOf} from '../collections.js';
+import {fromTraditional} from './scripts.js';
 import {isOneCharacter, splitIntoWords} from './splitIntoWords.js';
+
+const POTENTIAL_FORM = /^.得.$/u;
+const SUGGESTION_WEIGHT = 3;
+const WORD_COST = 1400;
+const CHARACTER_COST = 1150;
 
 /** pinyin-pro's usual reading of a word, or null. */
 export const usualReading = word => {
@@ -22,7 +28,7 @@ const contextsOf = (characters, index) => [
  * Reads a traditional headword the way its parts are read in known entries:
  * whole words first, then each character as it is most often read in that position.
  */
-export const createReadingGenerator = entries => {
+export const createReadingGenerator = (entries, frequencies) => {
   const words = new Map();
   const votes = new Map();
   for (const entry of entries) {
@@ -32,8 +38,9 @@ export const createReadingGenerator = entries => {
     if (syllables.length !== characters.length || !isValidReading(reading)) {
       continue;
     }
-    if (characters.length > 1 && !words.has(entry.traditional)) {
-      words.set(entry.traditional, reading);
+    const known = words.get(entry.traditional);
+    if (characters.length > 1 && (!known || known.isName || entry.preference)) {
+      words.set(entry.traditional, entry);
     }
     syllables.forEach((syllable, index) => {
       for (const context of contextsOf(characters, index)) {
@@ -43,22 +50,40 @@ export const createReadingGenerator = entries => {
   }
 
   const readCharacter = (characters, index) => {
+    const word = characters.join('');
+    if (index === 1 && POTENTIAL_FORM.test(word)) {
+      return 'de5';
+    }
     const counts = contextsOf(characters, index)
       .map(context => votes.get(context))
       .find(Boolean);
-    if (counts) {
-      return bestOf(counts, ([, count]) => count)[0];
+    if (!counts) {
+      return characters[index] === '，' ? ',' : usualReading(characters[index]);
     }
-    return characters[index] === '，' ? ',' : usualReading(characters[index]);
+    if (counts.size === 1) {
+      return [...counts.keys()][0];
+    }
+    const suggested = usualReading(fromTraditional(word))?.split(' ')[index];
+    const [bestSyllable] = bestOf(counts, ([syllable, count]) =>
+      syllable === suggested ? count * SUGGESTION_WEIGHT : count,
+    );
+    return bestSyllable;
   };
-  const costOf = word =>
-    isOneCharacter(word) ? 1.1 : words.has(word) ? 1 : undefined;
+  const getCost = word => {
+    if (isOneCharacter(word)) {
+      return CHARACTER_COST;
+    }
+    const entry = words.get(word);
+    return entry && WORD_COST - (frequencies.get(entry.simplified) ?? 0);
+  };
 
   return traditional => {
     const characters = [...traditional];
     let index = 0;
-    const parts = splitIntoWords(traditional, costOf).map(word => {
-      const reading = words.get(word) ?? readCharacter(characters, index);
+    const parts = splitIntoWords(traditional, getCost).map(word => {
+      const reading =
+        words.get(word)?.reading.toLowerCase() ??
+        readCharacter(characters, index);
       index += [...word].length;
       return reading;
     });

@@ -4,7 +4,7 @@ const TARGET_LENGTH = 42;
 const MAX_LENGTH = 110;
 const MAX_MEANINGS = 3;
 const NOTE =
-  /^(also|Taiwan|colloquial) pr\.|^(also written|also called|see also|abbr\. to|cf\.?) /;
+  /^\(?Jyutping|^(also|Taiwan|colloquial) pr\.|^(also written|also called|see also|abbr\. to|cf\.?) /;
 const INNERMOST_BRACKETS = /\s*\([^()]*\)/g;
 
 const dropBrackets = (text, shouldDrop) => {

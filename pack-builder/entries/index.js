@@ -2,7 +2,7 @@ import {BuildError} from '../BuildError.js';
 import {createEntry} from './createEntry.js';
 import {foldVariants} from './foldVariants.js';
 import {withOwnContent} from './ownContent.js';
-import {supplementaryEntries} from './supplements.js';
+import {createSupplementaryEntries} from './supplements.js';
 
 const UNKNOWN_READING = 'xx5';
 
@@ -29,7 +29,7 @@ export const mergeEntries = sources => {
     .map(record => createEntry(record))
     .filter(entry => entry.senses.length > 0);
   const core = withOwnContent(foldVariants(dictionary), sources);
-  const entries = [...core, ...supplementaryEntries(sources.supplements, core)];
+  const entries = [...core, ...createSupplementaryEntries(sources, core)];
   assertDistinctIds(entries);
   return entries;
 };

@@ -12,16 +12,23 @@ const USAGE = [
     'offensive',
     /^((often|usually|highly|now|very) )?(offensive|(ethnic |religious )?slur|insult|insulting term)$/i,
   ],
-  ['derogatory', /^(derog\.?|derogatory|pejorative)$/i],
+  [
+    'derogatory',
+    /^((now|usually|usu\.|mostly) )*(derog\.?|derogatory|pejorative|term of abuse)$/i,
+  ],
+  [
+    'often derogatory',
+    /^(often|sometimes|also) (derog\.|derogatory|pejorative)$/,
+  ],
   ['figurative', /^(fig\.|figurative(ly)?)$/i],
   ['idiom', /^(idiom|idiomatic)$/i],
   ['old', /^(old|dated)$/i],
   ['archaic', /^(arch\.|archaic|classical( Chinese)?)$/i],
   ['humorous', /^(jocular|humorous)$/i],
   ['euphemism', /^euphemis(m|tic)$/i],
-  ['onomatopoeia', /^(onom\.|onomatopoeia|ideophonic)$/i],
-  ['Taiwan', /^(Tw|chiefly Taiwan|Taiwanese Mandarin)$/],
-  ['Hong Kong', /^(HK|chiefly Hong Kong)$/],
+  ['onomatopoeia', /^(onom\.|onomatopoeia)$/i],
+  ['Taiwan', /^(Tw|(chiefly )?Taiwan|Taiwanese Mandarin)$/],
+  ['Hong Kong', /^(HK|(chiefly )?Hong Kong)$/],
   ['mainland', /^(chiefly )?Mainland( China)?$/],
   ['mathematics', /^math(\.|ematics)$/],
 ];
@@ -35,7 +42,7 @@ const PLAIN = new Set(
   Buddhism, Christianity, Catholicism, Protestantism, religion, sports, botany, zoology,
   biology, geology, astronomy, meteorology, military, music, law, finance, economics,
   accounting, linguistics, grammar, electronics, geometry, statistics, gaming, psychology,
-  philosophy, politics, education`.split(/,\s+/),
+  ideophonic, philosophy, politics, education`.split(/,\s+/),
 );
 
 const labelOf = text =>
@@ -75,9 +82,11 @@ export const registerOf = labels =>
 
 // Older entries carry no label, and say it in their wording instead.
 const OBSCENE =
-  /fuck|\b(cunt|twat|nigger|faggot|whore|slut|asshole|dickhead|son of a bitch|wank(er)?|jerk off|blow ?job)s?\b|\b(derogatory|offensive|pejorative|vulgar|insulting) (term|word|name|slang) for\b|\b(ethnic|racial) slur\b/;
+  /fuck|\b(cunt|twat|nigger|faggot|whore|slut|asshole|dickhead|bitch|(bull)?shit|wank(er)?|jerk off|blow ?job)s?\b|(^|; )(dick|bastard)(;|$)|\b(derog\.|derogatory|offensive|pejorative|vulgar|insulting) (term|word|name|slang) for\b|\b(ethnic|racial) slur\b/;
 const SEXUAL =
   /\b(penis|dick|cock|pussy|vagina|vulva|tits|boobs|testicles?|genitals?|masturbat\w+|ejaculat\w+|have sex|(oral|anal|group) sex|sexual intercourse|prostitute|hooker|bitch|porn\w*)\b/;
+
+export const isSexual = ({text}) => SEXUAL.test(text);
 
 export const isSensitive = ({text, labels}) =>
   labels.some(label => ['vulgar', 'offensive', 'derogatory'].includes(label)) ||

@@ -20,21 +20,25 @@ const isSlangFirstOfAll = ({senses}) =>
   senses.length === 0 ||
   senses[0].labels.some(label => SLANG_LABELS.includes(label));
 
-const addSlang = (entry, row) => {
+const addSlang = (entry, row, isEveryday) => {
   const sense = {
     text: row.meaning,
     labels: [LABEL_OF_REGISTER[row.register]].filter(Boolean),
     sensitive: row.sensitive === 'yes',
   };
-  if (isSlangFirstOfAll(entry) || entry.senses.every(({pointer}) => pointer)) {
+  const isInformal = ({pointer, labels}) =>
+    pointer || labels.includes('colloquial');
+  if (
+    isSlangFirstOfAll(entry) ||
+    (!isEveryday && isInformal(entry.senses[0]))
+  ) {
     entry.senses.unshift(sense);
   } else {
     entry.senses.push({...sense, isSideSense: true});
   }
 };
 
-const addGlossary = (entry, english, frequencies) => {
-  const isEveryday = frequencies.get(entry.simplified) >= EVERYDAY_FREQUENCY;
+const addGlossary = (entry, english, isEveryday) => {
   if (entry.senses.length === 0 || !(isEveryday || isSlangFirstOfAll(entry))) {
     const others = entry.senses.filter(
       ({text}) => text.toLowerCase() !== english.toLowerCase(),
@@ -95,14 +99,19 @@ export const withOwnContent = (
   const prefer = (rows, preference) =>
     rows.flatMap(mustFind).forEach(entry => Object.assign(entry, {preference}));
 
-  content.slang.forEach(row => addSlang(findOrCreate(row), row));
+  const isEveryday = row =>
+    writtenFrequencies.get(row.simplified) >= EVERYDAY_FREQUENCY;
+
+  content.slang.forEach(row =>
+    addSlang(findOrCreate(row), row, isEveryday(row)),
+  );
   for (const [rows, asGloss] of [
     [content.dishes, String],
     [content.signs, inLowerCase],
   ]) {
     for (const row of rows) {
       const entry = findOrCreate(row);
-      addGlossary(entry, asGloss(row.english), writtenFrequencies);
+      addGlossary(entry, asGloss(row.english), isEveryday(row));
       entry.glossary ??= row.english;
     }
   }

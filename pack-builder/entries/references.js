@@ -6,8 +6,8 @@ import {
 import {bestOf} from '../collections.js';
 
 // CC-CEDICT refers to a word as 個|个[ge4], 人[ren2] or 個|个.
-const SPELLING = String.raw`[\p{sc=Han}\p{sc=Bopomofo}A-Za-z\d〇○□·・，、%]+`;
-const READING = String.raw`\[([A-Za-z\d:,·'\- ]+)\]`;
+const SPELLING = String.raw`[\p{sc=Han}\p{sc=Bopomofo}\p{sc=Greek}A-Za-z\d〇○□·・，、：%…∼]+`;
+const READING = String.raw`\[([\p{L}\d:,·'\- ]+)\]`;
 const REFERENCE = new RegExp(
   `(?:(${SPELLING})\\|)?(${SPELLING})(?:${READING})?`,
   'gu',

@@ -10,6 +10,8 @@ import {fromTraditional, toSimplified, toTraditional} from './scripts.js';
 // Characters beyond the basic block and extension A are missing from phones' fonts.
 const HEADWORD = /^[〇\u3400-\u9fff]+(，[\u3400-\u9fff]+)*$/;
 
+const CANTONESE_CHARACTERS = /[唔嘅咗喺冇佢哋嘢啲嚟噉咁嗰乜睇攞嘥冚揾搵瞓]/;
+
 const fits = (reading, simplified) =>
   reading?.split(' ').filter(parseSyllable).length ===
   simplified.replaceAll('，', '').length;
@@ -25,12 +27,18 @@ const isInflected = (simplified, {definitions}, taken) =>
   (/..的$/.test(simplified) ||
     (simplified.endsWith('地') && /ly\b/.test(definitions[0])));
 
-/** Entries for the records whose headword no better source has, in either script. */
-export const supplementaryEntries = (records, knownEntries) => {
+/** Creates entries for the records whose headword no better source has, in either script. */
+export const createSupplementaryEntries = (
+  {supplements: records, writtenFrequencies},
+  knownEntries,
+) => {
   if (records.length === 0) {
     return [];
   }
-  const generateReading = createReadingGenerator(knownEntries);
+  const generateReading = createReadingGenerator(
+    knownEntries,
+    writtenFrequencies,
+  );
   const taken = new Set(
     knownEntries.flatMap(e => [e.simplified, e.traditional, ...e.variants]),
   );
@@ -59,6 +67,7 @@ export const supplementaryEntries = (records, knownEntries) => {
     if (
       taken.has(simplified) ||
       !HEADWORD.test(simplified) ||
+      CANTONESE_CHARACTERS.test(simplified) ||
       isInflected(simplified, record, taken)
     ) {
       return [];

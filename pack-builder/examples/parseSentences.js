@@ -99,7 +99,8 @@ const parseOwn = ({content, supplements}, {segment, spellings}) => {
 
 /** Every usable sentence once, ours first, split into the ranked entries that it uses. */
 export const parseSentences = (entries, sources) => {
-  const segment = createSegmenter(entries);
+  // Phrase entries are excluded, so 坏习惯 is tokenized as 坏 and 习惯.
+  const segment = createSegmenter(entries.filter(entry => !entry.isPhrase));
   const spellings = bySimplified(entries);
   const own = parseOwn(sources, {segment, spellings});
 

@@ -1,5 +1,6 @@
 import {addTo, bySimplified} from '../collections.js';
 import {isAllHanzi} from '../entries/scripts.js';
+import {demoteCombinations} from './combinations.js';
 import {createEverydayScore, hasOnlyRareSenses} from './everyday.js';
 
 // Frequencies are 100 * log10(uses in a billion words).
@@ -10,6 +11,7 @@ const OWN_CONTENT_FLOOR = 250;
 // The lists count "A" or "88" mostly where they are not Chinese words.
 const NOT_HANZI_CEILING = 300;
 const TELLING_USES = 3;
+const WELL_DEFINED_SOURCES = ['cedict', 'cidou'];
 
 const byRank = (a, b) =>
   a.lastResort - b.lastResort ||
@@ -38,14 +40,17 @@ const frequencyOf = (
   );
 };
 
-const kindOf = entry => {
+const getKind = entry => {
   if (entry.hskLevel) {
     return 'word';
   }
   if (entry.isName) {
     return 'name';
   }
-  return entry.everyday && !entry.lastResort && !hasOnlyRareSenses(entry)
+  const isWellDefined =
+    WELL_DEFINED_SOURCES.includes(entry.source) ||
+    (entry.source === 'wiktionary' && entry.frequency > 0);
+  return entry.everyday && isWellDefined && !hasOnlyRareSenses(entry)
     ? 'word'
     : 'rare';
 };
@@ -64,10 +69,10 @@ export const rankEntries = (entries, sources) => {
         : Math.max(0, frequency - OTHER_READING_PENALTY);
       entry.hskLevel =
         (entry.everyday && sources.hskLevels.get(simplified)) || null;
-      entry.kind = kindOf(entry);
+      entry.kind = getKind(entry);
     });
   }
-  return inRankOrder(entries);
+  return inRankOrder(demoteCombinations(entries));
 };
 
 /**

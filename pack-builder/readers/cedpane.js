@@ -14,18 +14,53 @@ export const withoutInvertedTwins = definitions =>
     );
   });
 
+const TAG = /^<(.*)>$/;
+const LABEL_OF_TAG = {
+  'comp.': 'computing',
+  'mus.': 'music',
+  'Budd.': 'Buddhism',
+  'phy.': 'physics',
+  'math.': 'mathematics',
+  'chem.': 'chemistry',
+  'med.': 'medicine',
+  'coll.': 'colloquial',
+  'derog.': 'derogatory',
+  TW: 'Taiwan',
+  HK: 'Hong Kong',
+  PRC: 'mainland',
+  law: 'law',
+  loan: 'loanword',
+  netspeak: 'Internet slang',
+  slang: 'slang',
+  vulgar: 'vulgar',
+};
+
+/** Converts tags such as `<comp.>`, which apply to all of `definitions`, to labels. */
+export const cleanDefinitions = definitions => {
+  const labels = definitions
+    .flatMap(text => TAG.exec(text)?.[1].split(/[|,? ]+/) ?? [])
+    .flatMap(tag => LABEL_OF_TAG[tag] ?? []);
+  const prefix = labels.length > 0 ? `(${labels.join(', ')}) ` : '';
+  return withoutInvertedTwins(definitions.filter(text => !TAG.test(text))).map(
+    text => prefix + text.replaceAll('|', '/'),
+  );
+};
+
+const isMandarin = ({definitions}) =>
+  !definitions.some(text => /<.*(Cant|Wu|topo|typo)|\(Cantonese/.test(text));
+
 export const readCedpane = directory =>
   readLines(
     path.join(directory, 'cedpane/other-formats/CedPane-ChinaScribe.txt'),
   )
     .map(parseCedictLine)
-    .filter(Boolean)
+    .filter(record => record && isMandarin(record))
     .map(record => ({
       ...record,
       // An underscore stands between words.
       reading: record.reading.replace(/[_-]/g, ' '),
       pinyin: record.reading.split(/[_-]/).map(formatReading).join(' '),
-      definitions: withoutInvertedTwins(record.definitions),
+      definitions: cleanDefinitions(record.definitions),
       isName: isCapitalized(record.reading),
       source: 'cedpane',
     }));

@@ -26,7 +26,7 @@ export const readHskWords = directory =>
       pinyin: form.i.y
         .replaceAll(/ (?=[aāáǎàoōóǒòeēéěè])/g, "'")
         .replaceAll(' ', ''),
-      definitions: form.m,
+      definitions: form.m.map(text => text.toLowerCase()),
       source: 'hsk',
     })),
   }));

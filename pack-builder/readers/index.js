@@ -40,7 +40,7 @@ const isTechnicalNoun = record =>
   record.isNoun &&
   !record.isName &&
   lengthOf(record) <= 6 &&
-  !/[的属科]/.test(record.simplified);
+  !/[的属科或与等]|尤指|一种|之一|用于/.test(record.simplified);
 
 /** Words beyond CC-CEDICT, best source first: the first record of a spelling wins. */
 const readSupplements = (directory, isAttested) => {

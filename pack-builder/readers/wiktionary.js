@@ -6,11 +6,11 @@ const OTHER_LANGUAGE =
   /\b(Cantonese|Min|Hakka|Hokkien|Xiang|Wu|Teochew|Sichuanese|Jin|Gan|Hainanese|Dungan|Taishanese|Pinghua|Shanghainese|Wenzhounese|Suzhounese|Huizhou|Xiamen|Quanzhou|Zhangzhou|Waxiang|Tuhua|dialectal|regional|(?<!Beijing|Northeastern|Taiwanese|Standard|chiefly|and) Mandarin)\b/;
 const ALSO_MANDARIN = /(^|, )(chiefly )?Mandarin(,|$)/;
 const DISUSED = /\bobsolete\b/;
-const CANTONESE_CHARACTERS = /[唔嘅咗喺冇佢哋嘢啲嚟噉咁嗰乜睇攞嘥冚揾搵瞓]/;
+
 const NO_MEANING =
   /^\^?[†‡]|^(an? )?(\w+ )?(alternative|variant|synonym|erhua|misspelling|short|simplified|traditional|original|ancient|obsolete|archaic)( \w+)? (of|for) \P{ASCII}|^(only )?used in \P{ASCII}|^see \P{ASCII}|needs a translation|used other than|rfdef|Template:|\{\{|\[\[/iu;
 const SMALL_PLACE =
-  /～(鎮|村|鄉|街道|社區|里)|\b(an?|former|rural|urban) (town|township|village|subdistrict|community|residential community|neighbou?rhood)\b/i;
+  /～(鎮|村|鄉|街道|社區|里)|\b(an?|former|rural|urban) (town|township|village|subdistrict|community|residential community|(forestry|management|administrative) (area|zone)|(state )?farm|neighbou?rhood)\b/i;
 const ENTITIES = {amp: '&', lt: '<', gt: '>', quot: '"', nbsp: ' '};
 
 const plainText = html =>
@@ -72,9 +72,7 @@ export const readWiktionary = directory => {
     );
   const pinyinOf = readPinyin(`${fileOf('Mandarin')}.tar.gz`);
   return readStardictFolder(fileOf('Chinese')).flatMap(({headword, html}) => {
-    const meanings = CANTONESE_CHARACTERS.test(headword)
-      ? []
-      : parseArticle(html);
+    const meanings = parseArticle(html);
     if (meanings.length === 0) {
       return [];
     }
