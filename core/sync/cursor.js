@@ -5,6 +5,12 @@ export const PAGE_SIZE = 2500;
 // Between pulls a cursor is a revision. Within one it is `from-to-list-after`.
 export const CURSOR_PATTERN = /^\d{1,15}(-\d{1,15}-[0-3]-\d{1,15})?$/;
 
+/** Whether `cursor` is inside a pull that has already delivered every card. */
+export const isCursorPastCards = cursor => {
+  const listIndex = Number(cursor.split('-')[2]);
+  return listIndex > LISTS.indexOf('cards');
+};
+
 /**
  * The page after a cursor. A pull covers the revisions up to the one at which it
  * began, list by list, so that stars and cards come before any log. A record that

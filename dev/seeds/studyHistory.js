@@ -7,16 +7,9 @@ import {
   newCard,
   startSession,
 } from '../../core/scheduler/index.js';
+import {createRandom} from '../createRandom.js';
 
 const MISS_CHANCES = {new: 0.3, reading: 0.05, recall: 0.13, listening: 0.24};
-
-const seededRandom = () => {
-  let state = 20_240_101;
-  return () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-};
 
 const gradeOf = ({card, mode}, forgetfulness, random) => {
   if (
@@ -44,7 +37,7 @@ export const studyHistory = ({
   daysOff = [],
   forgetfulness = 1,
 }) => {
-  const random = seededRandom();
+  const random = createRandom(20_240_101);
   const strengths = strengthsOf([]);
   const cards = new Map();
   const reviewLogs = [];

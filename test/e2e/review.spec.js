@@ -179,6 +179,24 @@ test('offline grades with no pack are synced after a restart', async ({
   await pollServerRecords(api, session, 'reviewLogs').toHaveLength(2);
 });
 
+test('Review waits for the first pull on a new device', async ({
+  api,
+  device,
+  page,
+}) => {
+  const heldRoutes = [];
+  await page.route('**/sync?*', route => heldRoutes.push(route), {times: 1});
+  await signInWithRecords({api, device}, ['火锅'], ([word]) => ({
+    cards: [createDueCard(word)],
+  }));
+  await device.openTab('Review');
+  await expect(getVisibleText(page, 'Fetching your cards…')).toBeVisible();
+
+  await expect.poll(() => heldRoutes).toHaveLength(1);
+  await heldRoutes[0].continue();
+  await waitForDueCount(device, 1);
+});
+
 test("Me starts a practice session in the subscriber's weakest mode", async ({
   device,
   page,

@@ -11,6 +11,7 @@ import {
   TabHeader,
 } from '../../components/index.js';
 import {useStanding} from '../../services/study/achievements.js';
+import {useIsRestoringCards} from '../../services/sync/index.js';
 import {CalendarCard} from './CalendarCard.js';
 import {GrowthCard} from './GrowthCard.js';
 import {formatPercent} from './formats.js';
@@ -24,6 +25,10 @@ import {StrengthsCard} from './StrengthsCard.js';
 const Overview = ({standing}) => {
   const {today, days, streak, knownCount, learningCount} = standing;
   const weekRate = correctRateBetween(days, addDays(today, -6), today);
+  const isRestoringCards = useIsRestoringCards();
+  if (isRestoringCards) {
+    return <LoadingView message="Fetching your progress…" />;
+  }
   return (
     <>
       <StatTiles>

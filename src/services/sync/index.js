@@ -1,5 +1,9 @@
 import dayjs from 'dayjs';
-import {createSyncLoop, exchange} from '../../../core/sync/index.js';
+import {
+  createSyncLoop,
+  exchange,
+  isCursorPastCards,
+} from '../../../core/sync/index.js';
 import {now} from '../../config/outside.js';
 import {createAccountStore} from '../../store/accountStore.js';
 import {createSyncApi} from '../api/sync.js';
@@ -15,9 +19,14 @@ export const useSyncStatus = createAccountStore({
   waiting: 0,
   refused: 0,
   syncedAt: null,
+  hasPulledCards: false,
   isSyncing: false,
   error: null,
 });
+
+/** True until this device's first pull delivers the account's cards or fails. */
+export const useIsRestoringCards = () =>
+  useSyncStatus(status => !status.hasPulledCards && !status.error);
 
 let syncNow = async () => {};
 
@@ -40,9 +49,10 @@ export const startSync = async store => {
 
   const report = async changes => {
     const counts = await store.queue.count();
-    const {syncedAt} = store.syncState();
+    const {syncedAt, cursor} = store.syncState();
+    const hasPulledCards = syncedAt !== null || isCursorPastCards(cursor);
     if (!session.signal.aborted) {
-      useSyncStatus.setState({...counts, syncedAt, ...changes});
+      useSyncStatus.setState({...counts, syncedAt, hasPulledCards, ...changes});
     }
   };
 

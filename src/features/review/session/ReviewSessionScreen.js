@@ -7,6 +7,7 @@ import {
   Screen,
   StateView,
 } from '../../../components/index.js';
+import {useIsRestoringCards} from '../../../services/sync/index.js';
 import {Gate} from '../../subscription/index.js';
 import {currentPlanner, useHasDictionary} from '../planner.js';
 import {Question} from './Question.js';
@@ -31,15 +32,18 @@ const Session = ({questions}) => {
 
 const PlannedSession = ({wish}) => {
   const hasDictionary = useHasDictionary();
-  // Planned once: its own grades must not deal the cards again.
+  // A word graded as new before its card is pulled would overwrite that card.
+  const isRestoringCards = useIsRestoringCards();
   const {
     data: questions,
     error,
-    isFetching,
+    isPending,
     refetch,
   } = useQuery({
     queryKey: ['review-session', useId()],
     queryFn: () => currentPlanner(hasDictionary).questions(wish),
+    enabled: !isRestoringCards,
+    // Saving a grade must not refetch the question list.
     staleTime: 'static',
     gcTime: 0,
   });
@@ -49,8 +53,8 @@ const PlannedSession = ({wish}) => {
   return (
     <>
       <BackHeader close />
-      {isFetching && <LoadingView message="Dealing your cards…" />}
-      {error && !isFetching && (
+      {isPending && <LoadingView message="Dealing your cards…" />}
+      {error && (
         <ErrorView
           title="Couldn't read your cards"
           error={error}

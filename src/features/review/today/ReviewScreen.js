@@ -9,6 +9,7 @@ import {
   ScrollBody,
   TabHeader,
 } from '../../../components/index.js';
+import {useIsRestoringCards} from '../../../services/sync/index.js';
 import {WeekCard} from '../../progress/index.js';
 import {Gate, TrialChip} from '../../subscription/index.js';
 import {NothingDue} from './NothingDue.js';
@@ -20,6 +21,10 @@ import {useTodaysPlan} from './useTodaysPlan.js';
 const Today = () => {
   const navigation = useNavigation();
   const {plan, standing, error, refetch} = useTodaysPlan();
+  const isRestoringCards = useIsRestoringCards();
+  if (isRestoringCards) {
+    return <LoadingView message="Fetching your cards…" />;
+  }
   if (error) {
     return (
       <ErrorView
