@@ -10,26 +10,32 @@ const REPLIES = {
   503: ['unavailable', 'Cidou is unavailable for a moment. Try again.'],
 };
 
-// PostgreSQL's error classes, and what its driver says when the link drops.
-const BAD_VALUE = /^(22...|54000|54001)$/;
-const LOST_RACE = /^(23503|23505|40001|40P01)$/;
-const NO_DATABASE = /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE)$/;
-const LINK_DROPPED =
+// PostgreSQL SQLSTATE codes, and Node's codes for a socket that fails or drops.
+const INVALID_VALUE_CODES = /^(22...|54000|54001)$/;
+const CONFLICT_CODES = /^(23503|23505|40001|40P01)$/;
+const CONNECTION_ERROR_CODES =
+  /^(08...|57P0.|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)$/;
+// pg and TypeORM set no code on these errors.
+const CONNECTION_ERROR_MESSAGES =
   /Connection terminated|timeout exceeded when trying to connect|not queryable|Query runner already released/;
 
-const statusOf = error => {
+const isConnectionError = error =>
+  ['connect', 'getaddrinfo'].includes(error?.syscall) ||
+  CONNECTION_ERROR_CODES.test(error?.code) ||
+  CONNECTION_ERROR_MESSAGES.test(error?.message);
+
+const getStatusCode = error => {
   if (error instanceof HttpException) return error.getStatus();
-  // Express's own parts, such as the body parser, mark the client's faults.
+  // Express middleware, such as the body parser, sets `status` on client errors.
   if (error?.status >= 400 && error.status < 500) return error.status;
-  if (BAD_VALUE.test(error?.code)) return 400;
-  if (LOST_RACE.test(error?.code)) return 409;
-  if (NO_DATABASE.test(error?.code)) return 503;
-  return LINK_DROPPED.test(error?.message) ? 503 : 500;
+  if (INVALID_VALUE_CODES.test(error?.code)) return 400;
+  if (CONFLICT_CODES.test(error?.code)) return 409;
+  return isConnectionError(error) ? 503 : 500;
 };
 
 const replyTo = error => {
   if (error instanceof ApiError) return error.getResponse();
-  const statusCode = statusOf(error);
+  const statusCode = getStatusCode(error);
   const [code, message] =
     REPLIES[statusCode] ?? REPLIES[statusCode < 500 ? 400 : 500];
   return {statusCode, code, message};
