@@ -1,0 +1,95 @@
+// A line is `{isVertical, glyphs}`. A glyph is one character,
+// `{text, probability, candidates, x, y, size}`: `x` and `y` are its center in
+// the deskewed image, and `size` is the thickness of its OCR box.
+import {
+  computeAngle,
+  computeMedian,
+  interpolatePoint,
+  measureBox,
+  rotatePoint,
+} from '../geometry.js';
+
+const MAX_SIZE_RATIO = 1.6;
+// Distances from the outer glyph centers to the outline, in glyph sizes.
+const OUTLINE_MAIN_MARGIN = 0.7;
+const OUTLINE_CROSS_MARGIN = 0.5;
+
+export const isHanzi = ({text}) => /\p{Script=Han}/u.test(text);
+
+export const joinText = glyphs => glyphs.map(glyph => glyph.text).join('');
+
+export const haveSimilarSize = (first, second) =>
+  Math.max(first.size, second.size) <
+  MAX_SIZE_RATIO * Math.min(first.size, second.size);
+
+/**
+ * Returns the offset between two glyphs in glyph sizes: `main` is signed and
+ * follows the writing direction, and `cross` is absolute and perpendicular to it.
+ */
+export const computeOffset = (from, to, isVertical) => {
+  const size = (from.size + to.size) / 2;
+  const x = (to.x - from.x) / size;
+  const y = (to.y - from.y) / size;
+  return isVertical
+    ? {main: y, cross: Math.abs(x)}
+    : {main: x, cross: Math.abs(y)};
+};
+
+/** Returns an angle from -π/2 to 3π/2, so that neither 0 nor π is at the wraparound. */
+const computeTopEdgeAngle = ([topLeft, topRight]) => {
+  const angle = computeAngle(topLeft, topRight);
+  return angle < -Math.PI / 2 ? angle + 2 * Math.PI : angle;
+};
+
+/** Returns the median rotation of `boxes` in radians, weighted by glyph count. */
+export const computeSkew = boxes => {
+  const angles = boxes.flatMap(box =>
+    box.glyphs.map(() => computeTopEdgeAngle(box.corners)),
+  );
+  return computeMedian(angles) ?? 0;
+};
+
+const computeCenterLine = ({corners, isVertical}) => {
+  const [topLeft, topRight, bottomRight, bottomLeft] = corners;
+  const {width, height} = measureBox(corners);
+  return {
+    start: interpolatePoint(topLeft, isVertical ? topRight : bottomLeft, 0.5),
+    end: interpolatePoint(bottomRight, isVertical ? bottomLeft : topRight, 0.5),
+    size: isVertical ? width : height,
+  };
+};
+
+export const convertBoxToLine = (box, skew) => {
+  const {start, end, size} = computeCenterLine(box);
+  return {
+    isVertical: box.isVertical,
+    glyphs: box.glyphs.map(({position, candidates}) => ({
+      ...candidates[0],
+      ...rotatePoint(interpolatePoint(start, end, position), -skew),
+      size,
+      candidates,
+    })),
+  };
+};
+
+/** Returns the four corners around a line and its price, in image coordinates. */
+export const computeOutline = ({glyphs, priceGlyphs, isVertical}, skew) => {
+  const allGlyphs = [...glyphs, ...priceGlyphs];
+  // The price under a vertical line is written horizontally, off its axis.
+  const axisGlyphs = isVertical ? glyphs : allGlyphs;
+  const angle = computeAngle(axisGlyphs[0], axisGlyphs.at(-1));
+  const points = allGlyphs.map(glyph => rotatePoint(glyph, -angle));
+  const size = computeMedian(glyphs.map(glyph => glyph.size));
+  const xs = points.map(point => point.x);
+  const ys = points.map(point => point.y);
+  const left = Math.min(...xs) - size * OUTLINE_MAIN_MARGIN;
+  const right = Math.max(...xs) + size * OUTLINE_MAIN_MARGIN;
+  const top = Math.min(...ys) - size * OUTLINE_CROSS_MARGIN;
+  const bottom = Math.max(...ys) + size * OUTLINE_CROSS_MARGIN;
+  return [
+    {x: left, y: top},
+    {x: right, y: top},
+    {x: right, y: bottom},
+    {x: left, y: bottom},
+  ].map(corner => rotatePoint(corner, angle + skew));
+};
