@@ -1,1 +1,8 @@
-export const cameraFeature = {};
+import {CameraScreen} from './capture/CameraScreen.js';
+import {RecentScansScreen} from './recent/RecentScansScreen.js';
+import {ScanResultScreen} from './result/ScanResultScreen.js';
+
+export const cameraFeature = {
+  tab: {name: 'Camera', icon: 'camera', component: CameraScreen},
+  screens: {ScanResult: ScanResultScreen, RecentScans: RecentScansScreen},
+};
