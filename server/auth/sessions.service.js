@@ -3,13 +3,20 @@ import {Dependencies, Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {DAY_MS, MINUTE_MS} from '../../core/access/index.js';
 import {ApiError, CLOCK} from '../common/index.js';
+import {buildColumnList} from '../database/buildColumnList.js';
+import {User} from '../users/user.entity.js';
 import {Session} from './session.entity.js';
 import {Tokens} from './tokens.js';
 
 const IDLE_LIFETIME_MS = 400 * DAY_MS;
 const OVERLAP_MS = MINUTE_MS;
 
-const signedOut = () =>
+const SELECT_SESSION_WITH_USER = `
+  SELECT generation, received_at AS "receivedAt", ${buildColumnList(User)}
+  FROM sessions JOIN users ON users.id = sessions.user_id
+  WHERE sessions.id = $1 AND sessions.expires_at > $2`;
+
+const createUnauthorizedError = () =>
   new ApiError(401, 'unauthorized', 'Sign in to continue.');
 
 @Injectable()
@@ -30,7 +37,7 @@ export class SessionsService {
   /** Reads the session's row each time, so that ending it works at once. */
   async userOf(accessToken) {
     const claim = await this.tokens.readAccessToken(accessToken);
-    const session = await this.find(claim);
+    const session = await this.getSession(claim);
     if (!session.receivedAt && claim.generation === session.generation) {
       await this.sessions.update(claim, {receivedAt: this.clock.now()});
     }
@@ -43,7 +50,7 @@ export class SessionsService {
    */
   async refresh(refreshToken) {
     const claim = this.tokens.readRefreshToken(refreshToken);
-    const session = await this.find(claim);
+    const session = await this.getSession(claim);
     const generation = claim.generation + 1;
     const wasReceived =
       session.receivedAt && this.clock.now() - session.receivedAt > OVERLAP_MS;
@@ -52,7 +59,7 @@ export class SessionsService {
       await this.sessions.update(claim, this.renewed(generation));
     } else if (generation !== session.generation || wasReceived) {
       await this.sessions.delete(session.id);
-      throw signedOut();
+      throw createUnauthorizedError();
     }
     const tokens = await this.tokens.issue({id: session.id, generation});
     return {...tokens, user: session.user};
@@ -64,15 +71,16 @@ export class SessionsService {
     if (id) await this.sessions.delete(id);
   }
 
-  async find(claim) {
-    if (!claim) throw signedOut();
-    const session = await this.sessions
-      .createQueryBuilder('session')
-      .innerJoinAndSelect('session.user', 'user')
-      .where({id: claim.id})
-      .getOne();
-    if (!session || session.expiresAt <= this.clock.now()) throw signedOut();
-    return session;
+  /** Throws a 401 unless `claim` names an unexpired session. */
+  async getSession(claim) {
+    if (!claim) throw createUnauthorizedError();
+    const [row] = await this.sessions.query(SELECT_SESSION_WITH_USER, [
+      claim.id,
+      this.clock.now(),
+    ]);
+    if (!row) throw createUnauthorizedError();
+    const {generation, receivedAt, ...user} = row;
+    return {id: claim.id, generation, receivedAt, user};
   }
 
   renewed(generation) {

@@ -36,7 +36,7 @@ export class EntitlementController {
   @Get('entitlement')
   @Bind(CurrentUser())
   show(user) {
-    return this.entitlements.current(user);
+    return this.entitlements.refreshEntitlement(user);
   }
 
   @Post('receipts')
@@ -45,7 +45,7 @@ export class EntitlementController {
   async redeem(user, {receipt}) {
     await this.limiter.consume(RECEIPT_LIMIT, user);
     await this.subscriptions.redeem(user, receipt);
-    return this.entitlements.stored(user);
+    return this.entitlements.getStoredEntitlement(user);
   }
 
   @Post('opened-entries')

@@ -8,10 +8,14 @@ import {
   TRIAL_DAYS,
 } from '../../core/access/index.js';
 import {CLOCK, KEYED_HASH} from '../common/index.js';
-import {Entitlement, Subscription} from './entitlement.entities.js';
+import {buildColumnList} from '../database/buildColumnList.js';
+import {Entitlement} from './entitlement.entities.js';
 import {SubscriptionsService} from './subscriptions.service.js';
 
 const NOT_STARTED = {trialEndsAt: null, openEntries: [], entriesFixedFor: null};
+
+const SELECT_ENTITLEMENT = `
+  SELECT ${buildColumnList(Entitlement)} FROM entitlements WHERE user_id = $1`;
 
 @Injectable()
 @Dependencies(DataSource, CLOCK, KEYED_HASH, SubscriptionsService)
@@ -56,11 +60,15 @@ export class EntitlementService {
     return this.keyedHash('trial', phone ?? email);
   }
 
-  /** The entitlement as last heard from the store. */
-  async stored(user, manager = this.database.manager) {
-    const userId = user.id;
-    const row = (await manager.findOneBy(Entitlement, {userId})) ?? NOT_STARTED;
-    const subscriptions = await manager.findBy(Subscription, {userId});
+  /** Computes the entitlement from the database, without a request to the store. */
+  async getStoredEntitlement(user, manager = this.database.manager) {
+    const [row = NOT_STARTED] = await manager.query(SELECT_ENTITLEMENT, [
+      user.id,
+    ]);
+    const subscriptions = await this.subscriptions.findSubscriptions(
+      user,
+      manager,
+    );
     const now = this.clock.now();
     const entitlement = entitlementOf({...row, subscriptions}, now.getTime());
     return {
@@ -73,17 +81,18 @@ export class EntitlementService {
     };
   }
 
-  /** Asks the store first, to follow renewals, cancellations and refunds. */
-  async current(user) {
-    await this.subscriptions.recheck(user);
-    return this.stored(user);
+  /** Verifies the receipts first, to pick up renewals, cancellations and refunds. */
+  async refreshEntitlement(user) {
+    await this.subscriptions.recheckReceipts(user);
+    return this.getStoredEntitlement(user);
   }
 
   async hasAccess(user) {
     // A refund must end access even if the app never asks for its entitlement.
-    await this.subscriptions.recheck(user, {olderThanMs: DAY_MS});
-    if ((await this.stored(user)).status !== 'expired') return true;
-    return (await this.current(user)).status !== 'expired';
+    await this.subscriptions.recheckReceipts(user, {olderThanMs: DAY_MS});
+    if ((await this.getStoredEntitlement(user)).status !== 'expired')
+      return true;
+    return (await this.refreshEntitlement(user)).status !== 'expired';
   }
 
   /**
@@ -97,7 +106,7 @@ export class EntitlementService {
         where,
         lock: {mode: 'pessimistic_write'},
       });
-      const entitlement = await this.stored(user, manager);
+      const entitlement = await this.getStoredEntitlement(user, manager);
       const {serverTime, status} = entitlement;
       const accessEnd = accessEndOf(entitlement);
       const opened = reported.map(({entryId, at}) => ({
@@ -108,7 +117,7 @@ export class EntitlementService {
         openEntries: openEntriesAfter(entitlement, opened),
         entriesFixedFor: status === 'expired' ? new Date(accessEnd) : null,
       });
-      return this.stored(user, manager);
+      return this.getStoredEntitlement(user, manager);
     });
   }
 }

@@ -4,9 +4,13 @@ import {DataSource, LessThanOrEqual} from 'typeorm';
 import {trialCreditMs} from '../../core/access/index.js';
 import {storeSubscriptionSchema} from '../../core/validation/entitlement.js';
 import {ApiError, CLOCK, describeError, RECEIPTS} from '../common/index.js';
+import {buildColumnList} from '../database/buildColumnList.js';
 import {Entitlement, Subscription} from './entitlement.entities.js';
 
 const STORE_TIMEOUT_MS = 5000;
+
+const SELECT_SUBSCRIPTIONS = `
+  SELECT ${buildColumnList(Subscription)} FROM subscriptions WHERE user_id = $1`;
 
 const REFUSALS = {
   purchases_unavailable: [503, 'Purchases are unavailable at the moment.'],
@@ -69,17 +73,21 @@ export class SubscriptionsService {
     await this.follow({...row, receipt}, purchase, askedAt);
   }
 
-  /** While the store is unreachable, what it last said stands. */
-  async recheck(user, {olderThanMs = 0} = {}) {
-    const askedAt = this.clock.now();
-    const rows = await this.rows.findBy({
-      userId: user.id,
-      checkedAt: LessThanOrEqual(new Date(askedAt - olderThanMs)),
-    });
+  findSubscriptions(user, manager = this.rows.manager) {
+    return manager.query(SELECT_SUBSCRIPTIONS, [user.id]);
+  }
+
+  /** Verifies receipts last checked at least `olderThanMs` ago. A store error leaves the row unchanged. */
+  async recheckReceipts(user, {olderThanMs = 0} = {}) {
+    const requestedAt = this.clock.now();
+    const rows = await this.findSubscriptions(user);
+    const staleRows = rows.filter(
+      row => requestedAt - row.checkedAt >= olderThanMs,
+    );
     await Promise.all(
-      rows.map(async row => {
+      staleRows.map(async row => {
         const purchase = await this.askStore(row.receipt).catch(() => null);
-        if (purchase) await this.follow(row, purchase, askedAt);
+        if (purchase) await this.follow(row, purchase, requestedAt);
       }),
     );
   }
