@@ -66,7 +66,7 @@ export const SearchScreen = () => {
         />
       </SearchBar>
       {search.text === '' && !isPadVisible && <TrialNotice />}
-      <PackStrip />
+      {!isPadVisible && <PackStrip />}
       <Sheet>
         <SheetContent search={search} canSearch={canSearch} />
       </Sheet>
