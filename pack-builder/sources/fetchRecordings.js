@@ -1,9 +1,10 @@
 import {execFile} from 'node:child_process';
-import {existsSync, readdirSync} from 'node:fs';
+import {existsSync, readFileSync, readdirSync} from 'node:fs';
 import {mkdir, rename, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
 import {BuildError} from '../BuildError.js';
+import {sha256} from '../sha256.js';
 
 const GIT_SETTINGS = {
   GIT_TERMINAL_PROMPT: '0',
@@ -16,14 +17,25 @@ const GIT_SETTINGS = {
 };
 const PROGRESS_EVERY_MS = 5000;
 
-const countFiles = (root, paths) =>
-  paths
-    .map(folder => path.join(root, folder))
-    .filter(folder => existsSync(folder))
-    .flatMap(folder => readdirSync(folder))
-    .filter(name => name.endsWith('.mp3')).length;
+/** Returns one SHA-256 over the names and contents of the MP3 files in `subdirectories`. */
+export const computeRecordingsHash = (root, subdirectories) => {
+  const lines = subdirectories
+    .filter(subdirectory => existsSync(path.join(root, subdirectory)))
+    .flatMap(subdirectory =>
+      readdirSync(path.join(root, subdirectory)).map(
+        name => `${subdirectory}/${name}`,
+      ),
+    )
+    .filter(file => file.endsWith('.mp3'))
+    .map(
+      file =>
+        `${file.normalize()} ${sha256(readFileSync(path.join(root, file)))}`,
+    );
+  return sha256(lines.sort().join('\n'));
+};
 
-const remove = folder => rm(folder, {recursive: true, force: true});
+const removeDirectory = directory =>
+  rm(directory, {recursive: true, force: true});
 
 const checkOutSparsely = async (pin, cwd, onProgress) => {
   const git = (...args) =>
@@ -53,27 +65,27 @@ const checkOutSparsely = async (pin, cwd, onProgress) => {
   );
 };
 
-/** Fetches the pinned commit's recording folders in one go, unless the cache has them. */
+/** Checks out `pin.paths` of `pin.commit`, unless the cached copy matches `pin.sha256`. */
 export const fetchRecordings = async (
   pin,
   {directory, onProgress = () => {}},
 ) => {
-  const target = path.join(directory, pin.folder);
-  if (countFiles(target, pin.paths) === pin.fileCount) {
+  const target = path.join(directory, pin.directory);
+  if (computeRecordingsHash(target, pin.paths) === pin.sha256) {
     return;
   }
   const partial = `${target}.part`;
   try {
     onProgress({receivedBytes: 0});
-    await remove(partial);
+    await removeDirectory(partial);
     await mkdir(partial, {recursive: true});
     await checkOutSparsely(pin, partial, onProgress);
-    const found = countFiles(partial, pin.paths);
-    if (found !== pin.fileCount) {
-      throw new Error(`it has ${found} recordings, not ${pin.fileCount}`);
+    const actualHash = computeRecordingsHash(partial, pin.paths);
+    if (actualHash !== pin.sha256) {
+      throw new Error(`the checksum is ${actualHash}, expected ${pin.sha256}`);
     }
-    await remove(path.join(partial, '.git'));
-    await remove(target);
+    await removeDirectory(path.join(partial, '.git'));
+    await removeDirectory(target);
     await rename(partial, target);
   } catch (error) {
     const reason =
@@ -81,7 +93,7 @@ export const fetchRecordings = async (
         ? 'git is not installed'
         : (error.stderr || error.message).trim().split('\n')[0];
     throw new BuildError(
-      `The recordings are missing from ${target}, and fetching ${pin.repository} failed: ${reason}.`,
+      `The recordings in ${target} are missing or corrupt, and fetching ${pin.repository} failed: ${reason}.`,
       {cause: error},
     );
   }
