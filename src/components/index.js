@@ -26,6 +26,7 @@ export * from './words/Gloss.js';
 export * from './words/Hanzi.js';
 export * from './words/Pinyin.js';
 export * from './words/SentenceText.js';
+export * from './words/TokenLinks.js';
 export * from './words/useOpenEntry.js';
 export * from './words/WordRow.js';
 export * from './words/WordSection.js';
