@@ -34,7 +34,11 @@ const startBundler = () =>
   });
 
 const startApi = async () => {
-  const env = {PORT: apiPort, ...(lan && {CIDOU_HOST: '0.0.0.0'})};
+  const env = {
+    PORT: apiPort,
+    CIDOU_FETCH_MODELS: process.env.CIDOU_FETCH_MODELS ?? '1',
+    ...(lan && {CIDOU_HOST: '0.0.0.0'}),
+  };
   // The API has already said what is wrong.
   const api = await spawnDevApi(env, console.log).catch(() => process.exit(1));
   api.once('exit', code => process.exit(code));

@@ -38,7 +38,10 @@ export const startDevServer = async (env, parts = {}) => {
     sms: outbox,
     receipts: createLocalStore(clock, state.ledger),
     languageModel:
-      parts.languageModel ?? (await createDevLanguageModel(settings)),
+      parts.languageModel ??
+      (await createDevLanguageModel(settings, {
+        shouldDownload: env.CIDOU_FETCH_MODELS === '1',
+      })),
     ocr: parts.ocr ?? (await createDevOcr(settings)),
     modules: [DevModule.of({state, getApp: () => app}), DownloadFaultsModule],
     ...parts,

@@ -79,7 +79,7 @@ const findSentenceWords = async (dictionary, tokens) => {
   return words.sort((a, b) => b.frequencyRank - a.frequencyRank);
 };
 
-const loadDetails = async (dictionary, word) => {
+export const loadEntryDetails = async (dictionary, word) => {
   const entry = await dictionary.entry(word.id);
   return {
     ...word,
@@ -110,7 +110,7 @@ const findEntries = async (dictionary, sentence) => {
   return Promise.all(
     words.map((word, index) =>
       index < DETAILED_ENTRY_COUNT
-        ? loadDetails(dictionary, word)
+        ? loadEntryDetails(dictionary, word)
         : {...word, meanings: [word.gloss]},
     ),
   );
