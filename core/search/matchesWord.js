@@ -1,7 +1,7 @@
 import {numberedReading, plainPinyin} from '../pinyin/index.js';
 import {hasHanzi} from '../segmentation/index.js';
 import {listWordForms} from './english/forms.js';
-import {englishWords, parsePhrase} from './english/phrase.js';
+import {tokenizeEnglish, parsePhrase} from './english/phrase.js';
 import {cleanQuery, spellingKey} from './normalize.js';
 import {readingCost} from './readingMatch.js';
 import {parseTypedPinyin} from './typedPinyin.js';
@@ -23,7 +23,7 @@ const spellingsOf = perWord(({simplified, traditional}) =>
 const lettersOf = perWord(({pinyin}) => plainPinyin(pinyin ?? ''));
 const readingOf = perWord(({pinyin}) => numberedReading(pinyin ?? ''));
 const glossOf = perWord(
-  ({gloss}) => ` ${englishWords(gloss ?? '').join(' ')} `,
+  ({gloss}) => ` ${tokenizeEnglish(gloss ?? '').join(' ')} `,
 );
 
 // Each character may be typed in either script.
@@ -77,7 +77,7 @@ const soundMatcher = typed => {
 };
 
 const glossMatcher = query => {
-  const needles = parsePhrase(englishWords(query)).words.map(typed => [
+  const needles = parsePhrase(tokenizeEnglish(query)).words.map(typed => [
     ` ${typed}`,
     ...listWordForms(typed).map(({word}) => ` ${word} `),
   ]);

@@ -1,6 +1,6 @@
 import {LONGEST_SYLLABLE, SYLLABLES} from '../pinyin/index.js';
 import {planEnglish} from './english/plan.js';
-import {englishWords, isContentWord, parsePhrase} from './english/phrase.js';
+import {tokenizeEnglish, isContentWord, parsePhrase} from './english/phrase.js';
 import {KEY, byCost, costOfRank} from './indexFormat.js';
 import {firstRows} from './ranks.js';
 import {parseTypedPinyin} from './typedPinyin.js';
@@ -102,7 +102,7 @@ const planEnglishWords = words => {
   return {
     keys: plans.flatMap(plan => plan.keys),
     pick: postingsOf =>
-      plans.flatMap(plan => plan.rank(postingsOf).exact.slice(0, 1)),
+      plans.flatMap(plan => plan.rankMatches(postingsOf).exact.slice(0, 1)),
   };
 };
 
@@ -136,7 +136,7 @@ const planShorter = letters => {
 
 /** Near misses for a clean query without hanzi that matched nothing. */
 export const suggest = async (store, query) => {
-  const {words} = parsePhrase(englishWords(query));
+  const {words} = parsePhrase(tokenizeEnglish(query));
   const pinyin = parseTypedPinyin(query)?.letters ?? '';
   const plans = [
     planTypos(words.join(''), pinyin),

@@ -2,7 +2,7 @@ import {costOfRank} from '../../core/search/indexFormat.js';
 
 // On the scale of `costOfRank`, where 10 equals a tenfold frequency rank.
 export const COSTS = {
-  base: 4,
+  base: 2,
   perHskLevel: 1.2,
   outsideHsk: 11,
   singleCharacter: 3,
@@ -12,7 +12,11 @@ export const COSTS = {
   unusualLabel: 9,
   sensitive: 8,
   fullTranslationShare: -36,
+  maxUnattested: 20,
   unlisted: 9,
+  alias: 7,
+  singular: 6,
+  personalName: 25,
   perOtherWord: 3,
   onlyInNote: 35,
 };
@@ -24,14 +28,21 @@ const DERIVATION_COSTS = {
   affix: 10,
   noted: 14,
 };
+// The most frequent words owe their rank to having many senses, so their lead is flattened.
+const RANK_OFFSET = 250;
 const MAX_OTHER_WORDS = 8;
+// Added to the sentence count of a phrase, so that a small sample has little weight.
+const SMOOTHING_COUNT = 2;
+// A main sense appears in at least this share of the translations of its word.
+const MAIN_SENSE_SHARE = 0.05;
+const PERSONAL_NAME = /\((\w+ )?(sur)?name\)/;
 
 const UNUSUAL_LABEL =
   /literary|archaic|^old|dated|historical|dialect|bound|Taiwan|Cantonese|Hong Kong|slang|rare/i;
 
 export const computeEntryCost = ({frequencyRank, hskLevel, kind, simplified}) =>
   COSTS.base +
-  costOfRank(frequencyRank) +
+  costOfRank(frequencyRank + RANK_OFFSET) +
   (hskLevel ? hskLevel * COSTS.perHskLevel : COSTS.outsideHsk) +
   KIND_COSTS[kind] +
   (simplified.length === 1 ? COSTS.singleCharacter : 0);
@@ -53,6 +64,7 @@ export const computeMeaningCost = ({
   COSTS.laterClause * Math.log2(1 + clauseIndex) +
   DERIVATION_COSTS[derivation] +
   computeLabelCost(sense.labels) +
+  (PERSONAL_NAME.test(sense.text) ? COSTS.personalName : 0) +
   (sense.sensitive ? COSTS.sensitive : 0);
 
 /** Returns the cost of matching only one of the words of `meaning`. */
@@ -60,6 +72,31 @@ export const computeMentionCost = meaning =>
   computeMeaningCost(meaning) +
   COSTS.perOtherWord * Math.min(meaning.words.length - 1, MAX_OTHER_WORDS);
 
-/** Returns the (negative) cost for a translation `share` between 0 and 1. */
-export const computeEvidenceCost = share =>
-  COSTS.fullTranslationShare * Math.sqrt(share);
+/**
+ * Returns the cost that translated sentences add to a meaning: negative when
+ * translators choose the entry for the phrase, and positive when the entry is
+ * frequent in other senses only (大 for "uncle").
+ */
+export const computeEvidenceCost = ({
+  withEntry,
+  withPhrase,
+  withBoth,
+  total,
+}) => {
+  if (withEntry === 0) {
+    return 0;
+  }
+  const countAboveChance = Math.max(
+    0,
+    withBoth - (withEntry * withPhrase) / total,
+  );
+  const translationShare = countAboveChance / (withPhrase + SMOOTHING_COUNT);
+  const shortfall = (withEntry * MAIN_SENSE_SHARE + 1) / (countAboveChance + 1);
+  const unattestedCost = Math.min(
+    COSTS.maxUnattested,
+    10 * Math.log10(Math.max(1, shortfall)),
+  );
+  return (
+    COSTS.fullTranslationShare * Math.sqrt(translationShare) + unattestedCost
+  );
+};

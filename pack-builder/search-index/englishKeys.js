@@ -1,9 +1,12 @@
-import {baseForms} from '../../core/search/english/forms.js';
+import {listBaseForms} from '../../core/search/english/forms.js';
 import {
   LONGEST_PHRASE,
   isContentWord,
+  tokenizeEnglish,
 } from '../../core/search/english/phrase.js';
 import {KEY, MAX_COST} from '../../core/search/indexFormat.js';
+import {bySimplified} from '../collections.js';
+import {createAliasLookup} from './aliases.js';
 import {
   COSTS,
   computeEntryCost,
@@ -11,37 +14,88 @@ import {
   computeMeaningCost,
   computeMentionCost,
 } from './englishCosts.js';
-import {extractMeanings, extractNoteWords} from './meanings.js';
+import {
+  extractDefinitionMeanings,
+  extractMeanings,
+  extractNoteWords,
+} from './meanings.js';
 import {appendToList, packPosting} from './postingLists.js';
 import {learnTranslations} from './translations.js';
 
 const isShortPhrase = ({words}) => words.length <= LONGEST_PHRASE;
 
+const MAX_RANK_OF_LETTER = 5000;
+
 // The symbol of an obscure entry ("N") would be the first result while 你 is being typed.
-const isStraySymbol = ({frequency}, letters) =>
-  letters.length <= 2 && frequency === 0;
+const isStraySymbol = ({frequency, frequencyRank}, letters) =>
+  (letters.length === 1 && frequencyRank > MAX_RANK_OF_LETTER) ||
+  (letters.length === 2 && frequency === 0);
+
+/** Returns the known singulars of `phrase`, whose last word may be a plural. */
+const listSingulars = (phrase, knownPhrases) =>
+  listBaseForms(phrase)
+    .filter(form => form.inflection === 'plural' && knownPhrases.has(form.word))
+    .map(form => form.word);
 
 const createPosting = (entry, matchCost) => {
   const cost = Math.min(MAX_COST - 1, computeEntryCost(entry) + matchCost);
   return packPosting(entry.frequencyRank, entry.lastResort ? MAX_COST : cost);
 };
 
-const indexMeanings = (lists, entry, meanings, {getShare, unlistedPhrases}) => {
-  const addPhrase = (phrase, isVerb, cost) => {
+const toCandidate = (meaning, extraCost = 0) => ({
+  phrase: meaning.phrase,
+  isVerb: meaning.isVerb,
+  cost: computeMeaningCost(meaning) + extraCost,
+});
+
+/** The sense "wages" also matches "wage". */
+const listSingularCandidates = (entry, candidates, knownPhrases) =>
+  candidates
+    .filter(
+      ({phrase, isVerb}) =>
+        entry.kind === 'word' && !isVerb && phrase.endsWith('s'),
+    )
+    .flatMap(({phrase, cost}) =>
+      listSingulars(phrase, knownPhrases).map(singular => ({
+        phrase: singular,
+        isVerb: false,
+        cost: cost + COSTS.singular,
+      })),
+    );
+
+/** The aliases of an ambiguous headword may belong to another reading, so they need evidence. */
+const listAliasCandidates = (aliases, {isAmbiguous, countSentences}) =>
+  aliases
+    .flatMap(extractDefinitionMeanings)
+    .filter(isShortPhrase)
+    .filter(({phrase}) => !isAmbiguous || countSentences(phrase).withBoth > 0)
+    .map(meaning => toCandidate(meaning, COSTS.alias));
+
+// A single character also co-occurs as part of a collocation (最 with "favorite"),
+// so it learns only the words that its senses contain (辣, "hot (spicy)").
+const listLearnedCandidates = ({simplified, senses}, unlistedPhrases) => {
+  const isInSenses = phrase =>
+    senses.some(({text}) => tokenizeEnglish(text).includes(phrase));
+  return unlistedPhrases
+    .filter(phrase => simplified.length > 1 || isInSenses(phrase))
+    .map(phrase => ({
+      phrase,
+      isVerb: senses[0].text.startsWith('to '),
+      cost: COSTS.unlisted,
+    }));
+};
+
+const indexCandidates = (lists, entry, candidates, countSentences) => {
+  for (const {phrase, isVerb, cost} of candidates) {
     const letters = phrase.replaceAll(' ', '');
     if (!isStraySymbol(entry, letters)) {
-      const posting = createPosting(
-        entry,
-        cost + computeEvidenceCost(getShare(phrase)),
+      const evidenceCost = computeEvidenceCost(countSentences(phrase));
+      appendToList(
+        lists,
+        KEY.meaning(letters, isVerb),
+        createPosting(entry, cost + evidenceCost),
       );
-      appendToList(lists, KEY.meaning(letters, isVerb), posting);
     }
-  };
-  for (const meaning of meanings.filter(isShortPhrase)) {
-    addPhrase(meaning.phrase, meaning.isVerb, computeMeaningCost(meaning));
-  }
-  for (const phrase of unlistedPhrases) {
-    addPhrase(phrase, meanings[0]?.isVerb, COSTS.unlisted);
   }
 };
 
@@ -59,11 +113,7 @@ const indexWords = (lists, entry, meanings) => {
 const toMentionLists = (postingsByWord, knownPhrases) => {
   const lists = new Map();
   for (const [word, postings] of postingsByWord) {
-    const singulars = baseForms(word)
-      .filter(
-        form => form.inflection === 'plural' && knownPhrases.has(form.word),
-      )
-      .map(form => form.word);
+    const singulars = listSingulars(word, knownPhrases);
     for (const key of [word, ...singulars]
       .filter(isContentWord)
       .map(KEY.mention)) {
@@ -74,7 +124,7 @@ const toMentionLists = (postingsByWord, knownPhrases) => {
 };
 
 /** Returns the posting lists of whole English phrases (`meanings`) and of their words (`mentions`). */
-export const buildEnglishLists = (entries, sentences) => {
+export const buildEnglishLists = ({entries, sentences, supplements}) => {
   const meaningsByEntry = entries.map(extractMeanings);
   const phrasesByEntry = meaningsByEntry.map(meanings =>
     meanings.filter(isShortPhrase).map(({phrase}) => phrase),
@@ -85,15 +135,26 @@ export const buildEnglishLists = (entries, sentences) => {
     getListedPhrases: rank => phrasesByEntry[rank - 1],
   });
 
+  const getAliases = createAliasLookup(supplements);
+  const entriesBySpelling = bySimplified(entries);
+
   const meanings = new Map();
   const postingsByWord = new Map();
   entries.forEach((entry, index) => {
-    indexMeanings(
-      meanings,
-      entry,
-      meaningsByEntry[index],
-      getEvidence(entry.frequencyRank),
-    );
+    const {countSentences, unlistedPhrases} = getEvidence(entry.frequencyRank);
+    const isAmbiguous =
+      entry.simplified.length === 1 ||
+      entriesBySpelling.get(entry.simplified).length > 1;
+    const listed = meaningsByEntry[index]
+      .filter(isShortPhrase)
+      .map(meaning => toCandidate(meaning));
+    const candidates = [
+      ...listed,
+      ...listSingularCandidates(entry, listed, knownPhrases),
+      ...listAliasCandidates(getAliases(entry), {isAmbiguous, countSentences}),
+      ...listLearnedCandidates(entry, unlistedPhrases),
+    ];
+    indexCandidates(meanings, entry, candidates, countSentences);
     indexWords(postingsByWord, entry, meaningsByEntry[index]);
   });
   return {meanings, mentions: toMentionLists(postingsByWord, knownPhrases)};

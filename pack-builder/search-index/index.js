@@ -15,14 +15,21 @@ const HSK_INDEX =
   'CREATE INDEX entries_by_hsk_level ON entries (hskLevel) WHERE hskLevel IS NOT NULL';
 
 /** Adds the search tables to a pack. `entries` must be sorted by `frequencyRank`. */
-export const writeSearchIndex = (database, {entries, sentences}) => {
+export const writeSearchIndex = (
+  database,
+  {entries, sentences, supplements = []},
+) => {
   if (entries.length > MAX_RANK) {
     throw new Error(
       `entries.length=${entries.length} exceeds MAX_RANK=${MAX_RANK}`,
     );
   }
   const spellings = buildSpellingLists(entries);
-  const {meanings, mentions} = buildEnglishLists(entries, sentences);
+  const {meanings, mentions} = buildEnglishLists({
+    entries,
+    sentences,
+    supplements,
+  });
   const rowGroups = [
     toSortedRows(buildInsideLists(entries, spellings)),
     addCompletionRows(toSortedRows(meanings)),

@@ -1,12 +1,16 @@
-import {englishWords, parsePhrase} from '../../core/search/english/phrase.js';
+import {
+  tokenizeEnglish,
+  parsePhrase,
+} from '../../core/search/english/phrase.js';
 
 const BRACKETED = /\((?:[^()]|\([^()]*\))*\)|\[[^\]]*\]/g;
 // Replaces a bracketed note, so that its clause is known to be narrowed.
 const NOTE_MARK = '\u0000';
 const LEAD_IN = /^\W*(lit|fig|esp|i\.e|e\.g)\.\s*/;
-const HANZI = /\p{Script=Han}+/gu;
+const HANZI_OR_NUMBER = /\p{Script=Han}+|\b\d+\b/gu;
 const AFFIX = /^\W*-\w|\w-\W*$/;
 const SHORT_NOTE = /^[a-z ]*\([a-z' ]{1,14}\)[a-z ]*$/;
+const ABBREVIATION_NOTE = /\w \(([A-Z]{2,5})\)/;
 const CROSS_REFERENCE =
   /^\W*(surname [A-Z]|(\w+ )?(variant of|pr\.)|also written|(see|see also|used in|abbr\. for|abbr\. of) \p{Script=Han})/u;
 // "listen to" also means "listen". Particles are not listed: "give up" does not mean "give".
@@ -34,9 +38,16 @@ const classifyClause = clause => {
   return clause.includes(NOTE_MARK) ? 'narrowed' : 'stated';
 };
 
-const hasOptionalLastWord = (clause, words) =>
-  PREPOSITIONS.has(words.at(-1)) ||
-  (PLACE_KINDS.has(words.at(-1)) && /^[A-Z]/.test(clause));
+/** Returns the shorter phrase that `words` imply, or an empty array. */
+const getImpliedWords = (clause, {words, isVerb}) => {
+  const lastWord = words.at(-1);
+  const isPlaceName = PLACE_KINDS.has(lastWord) && /^[A-Z]/.test(clause);
+  if (PREPOSITIONS.has(lastWord) || isPlaceName) {
+    return words.slice(0, -1);
+  }
+  // "to get on or into" implies "to get on".
+  return isVerb && words.at(-2) === 'or' ? words.slice(0, -2) : [];
+};
 
 const extractSenseMeanings = (sense, senseIndex) => {
   const meanings = [];
@@ -57,42 +68,69 @@ const extractSenseMeanings = (sense, senseIndex) => {
 
   const clauses = sense.text
     .replace(BRACKETED, NOTE_MARK)
-    .split(/[;!?] /)
+    .split(/[;!?],? /)
     .filter(clause => !CROSS_REFERENCE.test(clause))
     .flatMap(splitAtCommas);
   clauses.forEach((clause, clauseIndex) => {
     const {words, isVerb} = parsePhrase(
-      englishWords(clause.replace(LEAD_IN, '')),
+      tokenizeEnglish(clause.replace(LEAD_IN, '')),
     );
     addMeaning({words, isVerb}, classifyClause(clause), clauseIndex);
-    if (hasOptionalLastWord(clause, words)) {
-      addMeaning({words: words.slice(0, -1), isVerb}, 'implied', clauseIndex);
-    }
+    addMeaning(
+      {words: getImpliedWords(clause, {words, isVerb}), isVerb},
+      'implied',
+      clauseIndex,
+    );
   });
 
   // A short note may be part of the phrase: "(cooked) rice", "to brush (teeth)".
   sense.text.split('; ').forEach((clause, clauseIndex) => {
     if (SHORT_NOTE.test(clause)) {
-      addMeaning(parsePhrase(englishWords(clause)), 'noted', clauseIndex);
+      addMeaning(parsePhrase(tokenizeEnglish(clause)), 'noted', clauseIndex);
+    }
+    const [, abbreviation] = clause.match(ABBREVIATION_NOTE) ?? [];
+    if (abbreviation) {
+      addMeaning(
+        parsePhrase(tokenizeEnglish(abbreviation)),
+        'implied',
+        clauseIndex,
+      );
     }
   });
   return meanings;
 };
 
+/** Returns each clause of the gloss as a sense. A written gloss can reorder the senses or add to them. */
+const splitGloss = ({gloss, senses}) =>
+  gloss.split(/; (?![^(]*\))/).map(text => {
+    const source = senses.find(sense => sense.text.includes(text));
+    return {labels: [], ...source, text};
+  });
+
 /**
- * Returns each English phrase in an entry's senses and menu glossary. `derivation`
- * is 'stated', 'narrowed', 'affix', 'implied' or 'noted'.
+ * Returns each English phrase in the senses, gloss and menu glossary of `entry`.
+ * `derivation` is 'stated', 'narrowed', 'affix', 'implied' or 'noted'.
  */
-export const extractMeanings = ({senses, glossary}) => {
+export const extractMeanings = entry => {
+  const {senses, gloss, glossary, frequency} = entry;
   const meanings = senses.flatMap(extractSenseMeanings);
+  if (frequency > 0 && !senses[0].text.startsWith(gloss)) {
+    meanings.push(...splitGloss(entry).flatMap(extractSenseMeanings));
+  }
   if (glossary) {
     meanings.push(...extractSenseMeanings({text: glossary, labels: []}, 1));
   }
   return meanings;
 };
 
+/** Returns the meanings of `definitions`, which are plain strings in sense order. */
+export const extractDefinitionMeanings = definitions =>
+  definitions.flatMap((text, index) =>
+    extractSenseMeanings({text, labels: []}, index),
+  );
+
 /** Returns the words of an entry's bracketed notes. */
 export const extractNoteWords = ({senses}) =>
   senses
     .flatMap(({text}) => text.match(BRACKETED) ?? [])
-    .flatMap(note => englishWords(note.replace(HANZI, ' ')));
+    .flatMap(note => tokenizeEnglish(note.replace(HANZI_OR_NUMBER, ' ')));

@@ -1,7 +1,7 @@
 import {listWordForms} from '../../core/search/english/forms.js';
 import {
   LONGEST_PHRASE,
-  englishWords,
+  tokenizeEnglish,
   parsePhrase,
 } from '../../core/search/english/phrase.js';
 import {addTo, unique} from '../collections.js';
@@ -10,13 +10,11 @@ import {appendToList} from './postingLists.js';
 // Thresholds for learning a phrase that the senses of an entry lack.
 const MIN_COOCCURRENCES = 3;
 const MIN_DICE_COEFFICIENT = 0.25;
+const MIN_SHARE_OF_OCCURRENCES = 0.15;
 const FRAGMENT_SHARE = 0.8;
-// Added to the sentence count of a phrase, so that a small sample has little weight.
-const SMOOTHING_COUNT = 2;
 
 const CLITIC = /['’](m|s|re|ll|ve|d)\b/g;
 const COUNTED_INFLECTIONS = new Set(['none', 'plural', 'verb']);
-const NO_EVIDENCE = {getShare: () => 0, unlistedPhrases: []};
 
 const lemmaCache = new Map();
 
@@ -36,8 +34,8 @@ const listLemmas = word => {
 /** Returns the n-grams of `english`, also with their first and last word lemmatized. */
 const listPhrases = english => {
   // "I'm" and "Tom's" also count for "I" and "Tom".
-  const phrases = new Set(englishWords(english.replace(CLITIC, '')));
-  const {words} = parsePhrase(englishWords(english));
+  const phrases = new Set(tokenizeEnglish(english.replace(CLITIC, '')));
+  const {words} = parsePhrase(tokenizeEnglish(english));
   words.forEach((word, start) => {
     let prefixes = listLemmas(word);
     prefixes.forEach(prefix => phrases.add(prefix));
@@ -73,18 +71,21 @@ const dropFragments = counts => {
 
 /**
  * Maps each rank to its occurrences: the `phrases` of the translation, and the
- * `unalignedPhrases`, which no word of the sentence lists as a meaning.
+ * `unalignedPhrases`, which occur verbatim and are no word's listed meaning.
  */
 const groupOccurrences = (sentences, phraseLists, getListedPhrases) => {
   const occurrencesByRank = new Map();
-  sentences.forEach(({tokens}, index) => {
+  sentences.forEach(({en, tokens}, index) => {
     const phrases = phraseLists[index];
+    const translation = ` ${parsePhrase(tokenizeEnglish(en)).words.join(' ')} `;
     const ranks = unique(
       tokens.flatMap(({entry}) => entry?.frequencyRank ?? []),
     );
     const listedPhrases = new Set(ranks.flatMap(getListedPhrases));
     const unalignedPhrases = phrases.filter(
-      phrase => !listLemmas(phrase).some(lemma => listedPhrases.has(lemma)),
+      phrase =>
+        translation.includes(` ${phrase} `) &&
+        !listLemmas(phrase).some(lemma => listedPhrases.has(lemma)),
     );
     for (const rank of ranks) {
       const isAligned = getListedPhrases(rank).some(phrase =>
@@ -102,8 +103,7 @@ const groupOccurrences = (sentences, phraseLists, getListedPhrases) => {
 /**
  * Learns from translated `sentences` which words translators choose. Returns a
  * function from the rank of an entry to its evidence:
- * - `getShare(phrase)`: the share, above chance, of the sentences with `phrase`
- *   whose Chinese contains the entry;
+ * - `countSentences(phrase)`: the sentence counts `{withEntry, withPhrase, withBoth, total}`;
  * - `unlistedPhrases`: phrases that the entry translates although its senses lack
  *   them (回家 is also "go home").
  */
@@ -122,27 +122,22 @@ export const learnTranslations = (
   );
 
   return rank => {
-    const occurrences = occurrencesByRank.get(rank);
-    if (!occurrences) {
-      return NO_EVIDENCE;
-    }
+    const occurrences = occurrencesByRank.get(rank) ?? [];
     const cooccurrences = countItems(occurrences.map(({phrases}) => phrases));
-    const chance = occurrences.length / sentences.length;
-    const getShare = phrase => {
-      if (!cooccurrences.has(phrase)) {
-        return 0;
-      }
-      const share =
-        cooccurrences.get(phrase) /
-        (phraseCounts.get(phrase) + SMOOTHING_COUNT);
-      return Math.max(0, share - chance);
-    };
+    const countSentences = phrase => ({
+      withEntry: occurrences.length,
+      withPhrase: phraseCounts.get(phrase) ?? 0,
+      withBoth: cooccurrences.get(phrase) ?? 0,
+      total: sentences.length,
+    });
 
     const isTranslation = ([phrase, count]) => {
       const diceCoefficient =
         (2 * count) / (phraseCounts.get(phrase) + occurrences.length);
       return (
-        count >= MIN_COOCCURRENCES && diceCoefficient >= MIN_DICE_COEFFICIENT
+        count >= MIN_COOCCURRENCES &&
+        count / occurrences.length >= MIN_SHARE_OF_OCCURRENCES &&
+        diceCoefficient >= MIN_DICE_COEFFICIENT
       );
     };
     const unalignedCounts = countItems(
@@ -151,6 +146,9 @@ export const learnTranslations = (
     const translations = dropFragments(
       [...unalignedCounts].filter(isTranslation),
     );
-    return {getShare, unlistedPhrases: translations.map(([phrase]) => phrase)};
+    return {
+      countSentences,
+      unlistedPhrases: translations.map(([phrase]) => phrase),
+    };
   };
 };

@@ -19,8 +19,8 @@ const SPELLINGS = toPairs(`aeroplane:airplane ageing:aging aluminium:aluminum
   kilogramme:kilogram manoeuvre:maneuver maths:mathematics mould:mold
   moustache:mustache mum:mom mummy:mommy odour:odor omelette:omelet plough:plow
   practise:practice programme:program pyjamas:pajamas sceptical:skeptical
-  skilful:skillful speciality:specialty sulphur:sulfur whisky:whiskey
-  woollen:woolen yoghurt:yogurt`);
+  skilful:skillful speciality:specialty storey:story sulphur:sulfur
+  whisky:whiskey woollen:woolen yoghurt:yogurt`);
 
 // Phrases are written without spaces, as in the index.
 const VOCABULARY = toPairs(`aubergine:eggplant bin:trashcan biscuit:cookie

@@ -41,40 +41,45 @@ const PLURAL_RULES = [
   [/men$/, 'man'],
 ];
 
-const singulars = word =>
-  PLURAL_RULES.filter(([pattern]) => pattern.test(word)).map(rule =>
-    word.replace(...rule),
-  );
+const ADVERB_RULES = [
+  [/(....)ly$/, '$1'],
+  [/(...)ily$/, '$1y'],
+];
 
-const as = (inflection, words) =>
+const applyRules = (rules, word) =>
+  rules
+    .filter(([pattern]) => pattern.test(word))
+    .map(([pattern, replacement]) => word.replace(pattern, replacement));
+
+const toForms = (inflection, words) =>
   words.filter(Boolean).map(word => ({word, inflection}));
 
-/** The dictionary forms that a word may be a 'plural', 'verb' form or 'degree' of. */
-export const baseForms = word =>
-  NOT_INFLECTED.test(word) && !IRREGULAR_VERBS.has(word)
-    ? []
-    : [
-        ...as('plural', [IRREGULAR_PLURALS.get(word), ...singulars(word)]),
-        ...as(
-          'verb',
-          IRREGULAR_VERBS.has(word)
-            ? [IRREGULAR_VERBS.get(word)]
-            : stemsBefore(/(ed|ing)$/, word),
-        ),
-        ...as(
-          'degree',
-          IRREGULAR_DEGREES.has(word)
-            ? [IRREGULAR_DEGREES.get(word)]
-            : stemsBefore(/(er|est)$/, word),
-        ),
-      ];
+/** Returns the lemmas of which `word` may be a 'plural', 'verb', 'degree' or 'adverb' form. */
+export const listBaseForms = word => {
+  if (NOT_INFLECTED.test(word) && !IRREGULAR_VERBS.has(word)) {
+    return [];
+  }
+  const listStems = (irregularForms, suffix) =>
+    irregularForms.has(word)
+      ? [irregularForms.get(word)]
+      : stemsBefore(suffix, word);
+  return [
+    ...toForms('plural', [
+      IRREGULAR_PLURALS.get(word),
+      ...applyRules(PLURAL_RULES, word),
+    ]),
+    ...toForms('verb', listStems(IRREGULAR_VERBS, /(ed|ing)$/)),
+    ...toForms('degree', listStems(IRREGULAR_DEGREES, /(er|est)$/)),
+    ...toForms('adverb', applyRules(ADVERB_RULES, word)),
+  ];
+};
 
 /** Returns `word`, its base forms, its synonyms, and the American spelling of each. */
 export const listWordForms = word => {
   const forms = [
     {word, inflection: 'none'},
-    ...baseForms(word),
-    ...as('synonym', getSynonyms(word)),
+    ...listBaseForms(word),
+    ...toForms('synonym', getSynonyms(word)),
   ];
   return forms.flatMap(form => {
     const american = americanSpelling(form.word);

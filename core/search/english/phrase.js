@@ -6,15 +6,29 @@ const LATER_PLACEHOLDERS = wordSet(
 );
 const KEEP_THEIR_ARTICLE = wordSet('little few lot bit while');
 const FUNCTION_WORDS = wordSet(
-  'to of in on at for and or with by as be is are am it etc eg esp from that',
+  'to of in on at for and or with by as be is are am im youre it etc eg esp from that',
 );
 
-/** Lower-case words without accents or apostrophes. */
-export const englishWords = text =>
+// Senses and queries write these either way, so both are contracted.
+const UNCONTRACTED =
+  /\b(?:(do|does|did|is|are|was|have|has) not|can ?not|i am|you are)\b/g;
+const CONTRACTIONS = {
+  cannot: 'cant',
+  'can not': 'cant',
+  'i am': 'im',
+  'you are': 'youre',
+};
+
+const contractPhrase = (phrase, auxiliary) =>
+  CONTRACTIONS[phrase] ?? `${auxiliary}nt`;
+
+/** Splits `text` into lowercase words without accents or apostrophes; "do not" becomes "dont". */
+export const tokenizeEnglish = text =>
   text
     .normalize('NFD')
     .toLowerCase()
     .replace(/[\u0300-\u036f'’]/g, '')
+    .replace(UNCONTRACTED, contractPhrase)
     .match(/[a-z0-9]+/g) ?? [];
 
 const isPlaceholder = (word, index, words) => {

@@ -3,109 +3,140 @@ import {americanWord} from './british.js';
 import {listWordForms} from './forms.js';
 import {
   LONGEST_PHRASE,
-  englishWords,
+  tokenizeEnglish,
   isContentWord,
   parsePhrase,
 } from './phrase.js';
 
-// What it costs to reach a verb's sense, or any other, from a form of the word.
+// The cost of reaching a verb sense, or any other sense, from each form of the query.
 const FORM_COSTS = {
   none: {verb: 0, other: 0},
   infinitive: {verb: 0, other: 45},
+  noun: {verb: 45, other: 0},
   synonym: {verb: 6, other: 6},
   british: {verb: 8, other: 5},
   plural: {verb: 18, other: 12},
   verb: {verb: 14, other: 45},
   degree: {verb: 60, other: 28},
+  adverb: {verb: 60, other: 28},
+  predicate: {verb: 30, other: 30},
 };
-const MENTION_COST = 0;
+// These forms are guesses ("butter" is not "more but"), so a common word that
+// means the query as typed must precede them however frequent they are.
+const GUESSED_FORMS = new Set(['degree', 'adverb', 'predicate']);
+const MIN_GUESS_COST = 52;
 const COMPLETION_COST = 18;
-const MOST_WORDS = 12;
+const MAX_QUERY_WORDS = 12;
 
-const phraseForms = ({words, isVerb}) => {
-  const forms = words.flatMap((typed, index) =>
-    listWordForms(typed).map(({word, inflection}) => ({
-      letters: words.map((other, at) => (at === index ? word : other)).join(''),
-      inflection: isVerb && inflection === 'none' ? 'infinitive' : inflection,
+const ARTICLE = /^(a|an|the) /;
+const SUBJECT = /^(im|youre|its|it is|i|my) (?=\S)/;
+
+const classifyTypedForm = (typedWords, {isVerb}) => {
+  if (isVerb) {
+    return 'infinitive';
+  }
+  return ARTICLE.test(typedWords.join(' ')) ? 'noun' : 'none';
+};
+
+/** Returns the `{letters, inflection}` forms under which the query may be indexed. */
+const listPhraseForms = typedWords => {
+  const phrase = parsePhrase(typedWords);
+  const {words} = phrase;
+  if (words.length > LONGEST_PHRASE) {
+    return [];
+  }
+  const typedInflection = classifyTypedForm(typedWords, phrase);
+  const forms = words.flatMap((typedWord, index) =>
+    listWordForms(typedWord).map(({word, inflection}) => ({
+      letters: [...words.slice(0, index), word, ...words.slice(index + 1)].join(
+        '',
+      ),
+      inflection: inflection === 'none' ? typedInflection : inflection,
     })),
   );
-  const american = forms
-    .map(({letters}) => ({
-      letters: americanWord(letters),
-      inflection: 'british',
-    }))
-    .filter(({letters}) => letters);
-  return [...forms, ...american];
-};
-
-const meaningCosts = phrase => {
-  const costs = new Map();
-  const add = (key, cost) =>
-    costs.set(key, Math.min(cost, costs.get(key) ?? cost));
-  if (phrase.words.length <= LONGEST_PHRASE) {
-    for (const {letters, inflection} of phraseForms(phrase)) {
-      add(KEY.meaning(letters, false), FORM_COSTS[inflection].other);
-      add(KEY.meaning(letters, true), FORM_COSTS[inflection].verb);
-    }
+  const americanWords = forms.map(({letters}) => americanWord(letters));
+  for (const letters of americanWords.filter(Boolean)) {
+    forms.push({letters, inflection: 'british'});
   }
-  return costs;
+  // "I'm hungry" is listed as "hungry".
+  const text = words.join(' ');
+  if (SUBJECT.test(text)) {
+    forms.push({
+      letters: text.replace(SUBJECT, '').replaceAll(' ', ''),
+      inflection: 'predicate',
+    });
+  }
+  return forms;
 };
 
-const withExtraCost = (postings, extra) =>
+const listMeaningLookups = typedWords =>
+  listPhraseForms(typedWords).flatMap(({letters, inflection}) => {
+    const {verb, other} = FORM_COSTS[inflection];
+    const minCost = GUESSED_FORMS.has(inflection) ? MIN_GUESS_COST : 0;
+    return [
+      {key: KEY.meaning(letters, false), extraCost: other, minCost},
+      {key: KEY.meaning(letters, true), extraCost: verb, minCost},
+    ];
+  });
+
+const listMentionKeys = typedWord =>
+  listWordForms(typedWord)
+    .filter(({inflection}) => !GUESSED_FORMS.has(inflection))
+    .map(({word}) => KEY.mention(word));
+
+const adjustCosts = (postings, {extraCost, minCost = 0}) =>
   postings
     .slice(0, MAX_RESULTS)
-    .map(({rank, cost}) => ({rank, cost: cost + extra}));
+    .map(({rank, cost}) => ({rank, cost: Math.max(minCost, cost + extraCost)}));
 
-const inEveryList = lists =>
+/** Returns the ranks that are in both lists, each with the higher of its two costs. */
+const intersectPair = (first, second) => {
+  const costsByRank = new Map(first.map(({rank, cost}) => [rank, cost]));
+  return second
+    .filter(({rank}) => costsByRank.has(rank))
+    .map(({rank, cost}) => ({
+      rank,
+      cost: Math.max(cost, costsByRank.get(rank)),
+    }));
+};
+
+const intersectPostings = lists =>
   lists.length === 0
     ? []
-    : lists
-        .sort((a, b) => a.length - b.length)
-        .reduce((kept, list) => {
-          const costs = new Map(kept.map(({rank, cost}) => [rank, cost]));
-          return list
-            .filter(({rank}) => costs.has(rank))
-            .map(({rank, cost}) => ({
-              rank,
-              cost: Math.max(cost, costs.get(rank)),
-            }));
-        });
+    : lists.sort((a, b) => a.length - b.length).reduce(intersectPair);
 
 /**
- * The keys to read for a query taken as English, and `rank(postingsOf)`, which
- * gives the senses that are the query (`exact`) and those that hold or complete it.
+ * Plans the search for `query` as English. Returns the index `keys` to read, and
+ * `rankMatches(getPostings)`, which returns the postings of the senses that equal
+ * the query (`exact`) and of those that contain or complete it (`partial`).
  */
 export const planEnglish = query => {
-  const phrase = parsePhrase(englishWords(query).slice(0, MOST_WORDS));
-  const meanings = meaningCosts(phrase);
-  const mentions = phrase.words.filter(isContentWord).map(typed =>
-    listWordForms(typed)
-      .filter(({inflection}) => inflection !== 'degree')
-      .map(({word}) => KEY.mention(word)),
-  );
-  const letters = phrase.words.join('');
-  const completions = letters ? [KEY.completions(KEY.meaning(letters))] : [];
+  const typedWords = tokenizeEnglish(query).slice(0, MAX_QUERY_WORDS);
+  const {words} = parsePhrase(typedWords);
+  const meaningLookups = listMeaningLookups(typedWords);
+  const mentionKeyGroups = words.filter(isContentWord).map(listMentionKeys);
+  const completionKeys =
+    words.length > 0 ? [KEY.completions(KEY.meaning(words.join('')))] : [];
 
+  const rankMatches = getPostings => {
+    // Array.concat is several times faster than flatMap on lists this long.
+    const concatPostings = keys => [].concat(...keys.map(getPostings));
+    const exact = meaningLookups.flatMap(lookup =>
+      adjustCosts(getPostings(lookup.key), lookup),
+    );
+    const mentions = intersectPostings(mentionKeyGroups.map(concatPostings));
+    const completions = adjustCosts(concatPostings(completionKeys), {
+      extraCost: COMPLETION_COST,
+    });
+    return {
+      exact: exact.sort(byCost),
+      partial: [...mentions.sort(byCost).slice(0, MAX_RESULTS), ...completions],
+    };
+  };
+
+  const meaningKeys = new Set(meaningLookups.map(({key}) => key));
   return {
-    keys: [...meanings.keys(), ...mentions.flat(), ...completions],
-    rank: postingsOf => {
-      const union = keys => [].concat(...keys.map(postingsOf));
-      return {
-        exact: []
-          .concat(
-            ...[...meanings].map(([key, cost]) =>
-              withExtraCost(postingsOf(key), cost),
-            ),
-          )
-          .sort(byCost),
-        partial: [
-          ...withExtraCost(
-            inEveryList(mentions.map(union)).sort(byCost),
-            MENTION_COST,
-          ),
-          ...withExtraCost(union(completions), COMPLETION_COST),
-        ],
-      };
-    },
+    keys: [...meaningKeys, ...mentionKeyGroups.flat(), ...completionKeys],
+    rankMatches,
   };
 };

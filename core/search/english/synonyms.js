@@ -4,6 +4,7 @@ const GROUPS = `phone telephone, photo photograph picture, bike bicycle, tv tele
   math mathematics, lab laboratory, flu influenza, ok okay, info information,
   veggie vegetable, grandma grandmother, grandpa grandfather, till until,
   anyone anybody, everyone everybody, someone somebody, toward towards,
+  bye goodbye, hi hello, kid child, id identity, ice iced,
   0 zero, 1 one, 2 two, 3 three, 4 four, 5 five, 6 six, 7 seven, 8 eight, 9 nine,
   10 ten, 100 hundred, 1000 thousand`;
 
