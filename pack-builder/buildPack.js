@@ -27,7 +27,11 @@ const populateDatabase = async (
   writeTables(database, {entries, sentences});
 
   log(`Indexing ${entries.length.toLocaleString('en')} entries`);
-  await writeSearchIndex(database, {entries, sentences});
+  await writeSearchIndex(database, {
+    entries,
+    sentences,
+    supplements: sources.supplements,
+  });
 
   log('Writing strokes');
   writeCharacters(database, {entries});

@@ -1,6 +1,7 @@
 import {createInterface} from 'node:readline';
 import Database from 'better-sqlite3';
 import {openDictionary} from '../core/dictionary/index.js';
+import {summarizeWord} from '../core/dictionary/word.js';
 import {connectSync} from '../core/sql/index.js';
 import {QueryTooLongError} from '../core/validation/search.js';
 import {readFolders} from './settings.js';
@@ -14,7 +15,7 @@ const fail = message => {
   process.exitCode = 1;
 };
 
-const answer = async (dictionary, query) => {
+const runSearch = async (dictionary, query) => {
   try {
     return await dictionary.search(query);
   } catch (error) {
@@ -25,11 +26,11 @@ const answer = async (dictionary, query) => {
   }
 };
 
-const lineOf = ({simplified, traditional, pinyin, gloss}) =>
+const formatWord = ({simplified, traditional, pinyin, gloss}) =>
   `${simplified}${traditional === simplified ? '' : ` [${traditional}]`}  ${pinyin}  ${gloss}`;
 
 const printText = async (dictionary, query) => {
-  const {results, suggestions, sentence, error} = await answer(
+  const {results, suggestions, sentence, error} = await runSearch(
     dictionary,
     query,
   );
@@ -42,33 +43,25 @@ const printText = async (dictionary, query) => {
   if (results.length === 0) {
     console.log(suggestions.length > 0 ? 'No match. Close to it:' : 'No match');
   }
-  [...results, ...suggestions].forEach(word => console.log(lineOf(word)));
+  [...results, ...suggestions].forEach(word => console.log(formatWord(word)));
 };
-
-const toJsonRow = ({id, simplified, traditional, pinyin, gloss}) => ({
-  id,
-  simplified,
-  traditional,
-  pinyin,
-  gloss,
-});
 
 const printJson = async (dictionary, query) => {
   const start = performance.now();
-  const {results, error} = await answer(dictionary, query);
+  const {results, error} = await runSearch(dictionary, query);
   const ms = Number((performance.now() - start).toFixed(3));
   console.log(
-    JSON.stringify({query, ms, results: results.map(toJsonRow), error}),
+    JSON.stringify({query, ms, results: results.map(summarizeWord), error}),
   );
 };
 
 const main = async args => {
-  const wantsJson = args.includes('--json');
+  const isJson = args.includes('--json');
   const query = args.filter(arg => arg !== '--json').join(' ');
   if (args.includes('--help')) {
     return console.log(USAGE);
   }
-  if (!query && !wantsJson) {
+  if (!query && !isJson) {
     return fail(USAGE);
   }
   const {packDirectory} = readFolders();
@@ -85,7 +78,7 @@ const main = async args => {
     ? [query]
     : createInterface({input: process.stdin, crlfDelay: Infinity});
   for await (const line of queries) {
-    await (wantsJson ? printJson : printText)(dictionary, line);
+    await (isJson ? printJson : printText)(dictionary, line);
   }
 };
 

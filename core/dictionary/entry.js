@@ -100,6 +100,7 @@ export const readEntry = async (store, id) => {
     containedIn: containing
       .map(rank => rows.get(rank))
       .filter(longer => holdsReading(longer, row))
+      .filter(longer => row.sensitive || !longer.sensitive)
       .slice(0, MOST_CONTAINING)
       .map(toWord),
     examples: examples.map(example => toExample(example, rows)),

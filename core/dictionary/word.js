@@ -26,3 +26,12 @@ export const toWord = row =>
     'audioKey',
     AUDIO_KEY,
   );
+
+/** Returns the fields of a word that `lookup --json` and `GET /dict/search` list. */
+export const summarizeWord = ({
+  id,
+  simplified,
+  traditional,
+  pinyin,
+  gloss,
+}) => ({id, simplified, traditional, pinyin, gloss});

@@ -1,7 +1,7 @@
 import {splitHeadword, segment, toSimplified} from '../segmentation/index.js';
-import {KEY, MAX_RESULTS, byCost, byRank, costOfRank} from './indexFormat.js';
+import {KEY, byCost, byRank, costOfRank} from './indexFormat.js';
 import {cleanQuery, spellingKey, visibleText} from './normalize.js';
-import {firstRanks, firstRows} from './ranks.js';
+import {dedupeRows, firstRanks, firstRows} from './ranks.js';
 import {readingCost} from './readingMatch.js';
 import {lettersOfReading, parseTypedPinyin} from './typedPinyin.js';
 
@@ -67,9 +67,6 @@ const differsByOneCharacter = (spelling, {simplified}) =>
   [...spelling].filter((character, at) => character !== [...simplified][at])
     .length === 1;
 
-const distinctRows = rows =>
-  [...new Map(rows.map(row => [row.id, row])).values()].slice(0, MAX_RESULTS);
-
 const isCompound = row => row.simplified.length > 2;
 
 /** Appends the words of a long first result to `rows`: 同学们, then 同学 and 们. */
@@ -79,7 +76,7 @@ const appendParts = async (store, rows) => {
     return rows;
   }
   const lookup = await store.lookupFor([first.simplified]);
-  return distinctRows([...rows, ...splitHeadword(first, lookup)]);
+  return dedupeRows([...rows, ...splitHeadword(first, lookup)]);
 };
 
 /** Searches text with hanzi. `segments` comes back when it is several words. */
@@ -118,20 +115,20 @@ export const searchHanzi = async (store, text) => {
     completions,
     inside,
   ]);
+  const homophones = (await firstRows(store, sounds.map(postingsOf)))
+    .filter(row => !row.sensitive && differsByOneCharacter(simplified, row))
+    .slice(0, MOST_HOMOPHONES);
   if (headwords.length > 0) {
-    return {rows: distinctRows([...headwords, ...words])};
+    return {rows: dedupeRows([...headwords, ...words, ...homophones])};
   }
 
-  const homophones = (await firstRows(store, sounds.map(postingsOf)))
-    .filter(row => differsByOneCharacter(simplified, row))
-    .slice(0, MOST_HOMOPHONES);
   const parts = words
     .filter(isCompound)
     .flatMap(word => splitHeadword(word, lookup));
   const isSeveralWords =
     segments.filter(part => /[\p{L}\p{N}]/u.test(part.text)).length > 1;
   return {
-    rows: distinctRows([...words, ...homophones, ...parts]),
+    rows: dedupeRows([...words, ...homophones, ...parts]),
     segments: words.length > 0 && isSeveralWords ? segments : undefined,
   };
 };

@@ -17,3 +17,9 @@ export const firstRows = async (store, lists, limit) => {
   const rows = await store.rows(ranks);
   return ranks.map(rank => rows.get(rank));
 };
+
+/** Returns the first MAX_RESULTS distinct `rows`, in order. */
+export const dedupeRows = rows => {
+  const rowsById = new Map(rows.map(row => [row.id, row]));
+  return [...rowsById.values()].slice(0, MAX_RESULTS);
+};

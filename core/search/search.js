@@ -3,7 +3,7 @@ import {checkQueryLength} from '../validation/search.js';
 import {searchHanzi} from './hanziSearch.js';
 import {searchLatin} from './latinSearch.js';
 import {cleanQuery} from './normalize.js';
-import {suggest} from './suggestions.js';
+import {findSuggestions} from './suggestions.js';
 
 /**
  * Finds rows of `entries`, best first: `{rows, suggestions?, segments?}`. The
@@ -21,5 +21,5 @@ export const search = async (store, text) => {
   const rows = await searchLatin(store, query);
   return rows.length > 0
     ? {rows}
-    : {rows, suggestions: await suggest(store, query)};
+    : {rows, suggestions: await findSuggestions(store, query)};
 };

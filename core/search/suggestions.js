@@ -1,99 +1,57 @@
-import {LONGEST_SYLLABLE, SYLLABLES} from '../pinyin/index.js';
+import {isContentWord, parsePhrase, tokenizeEnglish} from './english/phrase.js';
 import {planEnglish} from './english/plan.js';
-import {tokenizeEnglish, isContentWord, parsePhrase} from './english/phrase.js';
 import {KEY, byCost, costOfRank} from './indexFormat.js';
-import {firstRows} from './ranks.js';
+import {isPinyin, splitPinyinPhrase} from './pinyinPhrase.js';
+import {dedupeRows, firstRows} from './ranks.js';
 import {parseTypedPinyin} from './typedPinyin.js';
 
+// A plan is `{keys, selectPostings(getPostings)}`, so that one statement reads the keys of all plans.
+
 const MAX_SUGGESTIONS = 8;
-const LONGEST_TYPO = 20;
-const LONGEST_PINYIN_PHRASE = 60;
-const LONGEST_PINYIN_WORD = 16;
-const SHORTEST_PREFIX = 3;
+const MIN_TYPO_LENGTH = 3;
+const MAX_TYPO_LENGTH = 20;
 const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
 
-/** Where a run of whole syllables from the start can end. */
-const syllableEnds = letters => {
-  const ends = new Set([0]);
-  for (const start of ends) {
-    const last = Math.min(letters.length, start + LONGEST_SYLLABLE);
-    for (let end = start + 1; end <= last; end++) {
-      if (SYLLABLES.has(letters.slice(start, end))) {
-        ends.add(end);
-      }
-    }
+/** Returns every string that one deletion, transposition, insertion or substitution makes of `letters`. */
+const listEdits = letters => {
+  if (letters.length < MIN_TYPO_LENGTH || letters.length > MAX_TYPO_LENGTH) {
+    return [];
   }
-  return ends;
-};
-
-const isPinyin = letters => syllableEnds(letters).has(letters.length);
-
-/** Everything one slip away: a letter missing, extra, wrong or swapped. */
-const slipsOf = letters => {
-  const slips = new Set();
-  for (let at = 0; at <= letters.length; at++) {
-    const [head, tail] = [letters.slice(0, at), letters.slice(at)];
-    slips.add(head + tail.slice(1));
-    slips.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+  const edits = new Set();
+  for (let index = 0; index <= letters.length; index++) {
+    const head = letters.slice(0, index);
+    const tail = letters.slice(index);
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
     for (const letter of ALPHABET) {
-      slips.add(head + letter + tail).add(head + letter + tail.slice(1));
+      edits.add(head + letter + tail);
+      edits.add(head + letter + tail.slice(1));
     }
   }
-  return [...slips];
+  return [...edits];
 };
 
-const withFrequencyCost = ({rank}) => ({rank, cost: costOfRank(rank)});
+const addFrequencyCost = ({rank}) => ({rank, cost: costOfRank(rank)});
 
-const planTypos = (english, pinyin) => {
-  const near = letters =>
-    letters.length >= SHORTEST_PREFIX && letters.length <= LONGEST_TYPO
-      ? slipsOf(letters)
-      : [];
-  const meanings = near(english).flatMap(slip => [
-    KEY.meaning(slip, false),
-    KEY.meaning(slip, true),
+const planTypos = (englishLetters, pinyinLetters) => {
+  const meaningKeys = listEdits(englishLetters).flatMap(edit => [
+    KEY.meaning(edit, false),
+    KEY.meaning(edit, true),
   ]);
-  const sounds = near(pinyin).filter(isPinyin).map(KEY.pinyin);
+  const pinyinKeys = listEdits(pinyinLetters).filter(isPinyin).map(KEY.pinyin);
   return {
-    keys: [...meanings, ...sounds],
-    pick: postingsOf => {
-      const best = key => postingsOf(key).slice(0, 2);
+    keys: [...meaningKeys, ...pinyinKeys],
+    selectPostings: getPostings => {
+      const getFirstTwo = key => getPostings(key).slice(0, 2);
       return [
-        ...meanings.flatMap(best),
-        ...sounds.flatMap(best).map(withFrequencyCost),
+        ...meaningKeys.flatMap(getFirstTwo),
+        ...pinyinKeys.flatMap(getFirstTwo).map(addFrequencyCost),
       ].sort(byCost);
     },
   };
 };
 
-/** The likeliest words of a phrase typed in pinyin. */
-const planPinyinWords = letters => {
-  const ends =
-    letters.length <= LONGEST_PINYIN_PHRASE && isPinyin(letters)
-      ? [...syllableEnds(letters)].sort((a, b) => a - b)
-      : [];
-  const spans = ends.flatMap(start =>
-    ends
-      .filter(end => end > start && end - start <= LONGEST_PINYIN_WORD)
-      .map(end => ({start, end, key: KEY.pinyin(letters.slice(start, end))})),
-  );
-  return {
-    keys: spans.map(({key}) => key),
-    pick: postingsOf => {
-      const best = [{cost: 0, words: []}];
-      for (const {start, end, key} of spans) {
-        const [word] = postingsOf(key);
-        const cost =
-          word && best[start] && best[start].cost + costOfRank(word.rank) + 10;
-        if (cost < (best[end]?.cost ?? Infinity)) {
-          best[end] = {cost, words: [...best[start].words, word]};
-        }
-      }
-      return best[letters.length]?.words ?? [];
-    },
-  };
-};
-
+/** Plans the best match of each content word of an English phrase. */
 const planEnglishWords = words => {
   const plans = words
     .filter(isContentWord)
@@ -101,54 +59,68 @@ const planEnglishWords = words => {
     .map(planEnglish);
   return {
     keys: plans.flatMap(plan => plan.keys),
-    pick: postingsOf =>
-      plans.flatMap(plan => plan.rankMatches(postingsOf).exact.slice(0, 1)),
+    selectPostings: getPostings =>
+      plans.flatMap(plan => plan.rankMatches(getPostings).exact.slice(0, 1)),
   };
 };
 
-/** What the longest start of the query that leads anywhere leads to. */
-const planShorter = letters => {
-  const starts = [];
-  const shortest = Math.max(SHORTEST_PREFIX, letters.length / 2);
-  for (
-    let end = Math.min(letters.length - 1, LONGEST_TYPO);
-    end >= shortest;
-    end--
-  ) {
-    const keys = [KEY.pinyin, KEY.meaning].map(keyOf =>
-      keyOf(letters.slice(0, end)),
-    );
-    starts.push(keys.map(key => [key, KEY.completions(key)]));
+/** Plans the matches of the longest prefix of `letters` that has any. */
+const planPrefixes = letters => {
+  const minLength = Math.max(
+    MIN_TYPO_LENGTH,
+    Math.floor(letters.length / 2) + 1,
+  );
+  const maxLength = Math.min(letters.length - 1, MAX_TYPO_LENGTH);
+  const listKeys = key => [key, KEY.completions(key)];
+  const prefixes = [];
+  for (let length = maxLength; length >= minLength; length--) {
+    const prefix = letters.slice(0, length);
+    prefixes.push({
+      pinyinKeys: listKeys(KEY.pinyin(prefix)),
+      meaningKeys: listKeys(KEY.meaning(prefix)),
+    });
   }
   return {
-    keys: starts.flat(2),
-    pick: postingsOf =>
-      starts
-        .map(([sounds, meanings]) =>
-          [
-            ...sounds.flatMap(postingsOf).map(withFrequencyCost),
-            ...meanings.flatMap(postingsOf),
-          ].sort(byCost),
-        )
-        .find(postings => postings.length > 0) ?? [],
+    keys: prefixes.flatMap(({pinyinKeys, meaningKeys}) => [
+      ...pinyinKeys,
+      ...meaningKeys,
+    ]),
+    selectPostings: getPostings => {
+      for (const {pinyinKeys, meaningKeys} of prefixes) {
+        const postings = [
+          ...pinyinKeys.flatMap(getPostings).map(addFrequencyCost),
+          ...meaningKeys.flatMap(getPostings),
+        ];
+        if (postings.length > 0) {
+          return postings.sort(byCost);
+        }
+      }
+      return [];
+    },
   };
 };
 
-/** Near misses for a clean query without hanzi that matched nothing. */
-export const suggest = async (store, query) => {
+/**
+ * Returns near misses for a normalized `query` without hanzi that matched nothing.
+ * Sensitive entries are excluded, because the user did not ask for them.
+ */
+export const findSuggestions = async (store, query) => {
   const {words} = parsePhrase(tokenizeEnglish(query));
-  const pinyin = parseTypedPinyin(query)?.letters ?? '';
+  const typed = parseTypedPinyin(query);
+  const isPinyinPhrase = typed !== null && isPinyin(typed.letters);
   const plans = [
-    planTypos(words.join(''), pinyin),
-    pinyin && isPinyin(pinyin)
-      ? planPinyinWords(pinyin)
-      : planEnglishWords(words),
-    planShorter(words.join('')),
+    planTypos(words.join(''), typed?.letters ?? ''),
+    planEnglishWords(isPinyinPhrase ? [] : words),
+    planPrefixes(words.join('')),
   ];
-  const postingsOf = await store.postings(plans.flatMap(plan => plan.keys));
-  return firstRows(
-    store,
-    plans.map(plan => plan.pick(postingsOf)),
-    MAX_SUGGESTIONS,
+  const getPostings = await store.postings(plans.flatMap(plan => plan.keys));
+  const [typos, ...others] = plans.map(plan =>
+    plan.selectPostings(getPostings),
   );
+  const rows = dedupeRows([
+    ...(await firstRows(store, [typos], MAX_SUGGESTIONS)),
+    ...(isPinyinPhrase ? await splitPinyinPhrase(store, typed) : []),
+    ...(await firstRows(store, others, MAX_SUGGESTIONS)),
+  ]);
+  return rows.filter(row => !row.sensitive).slice(0, MAX_SUGGESTIONS);
 };

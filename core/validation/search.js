@@ -34,6 +34,7 @@ export const searchSchema = z.object({
   q: z
     .string('Say what to look up with q.')
     .refine(fitsInQuery, QUERY_TOO_LONG),
+  view: z.enum(['summary', 'full']).default('summary'),
 });
 
 export const entrySchema = z.object({

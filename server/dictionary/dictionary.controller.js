@@ -10,6 +10,7 @@ import {
   Query,
   StreamableFile,
 } from '@nestjs/common';
+import {summarizeWord} from '../../core/dictionary/word.js';
 import {
   characterSchema,
   drawingSchema,
@@ -41,8 +42,11 @@ export class DictionaryController {
 
   @Get('search')
   @Bind(Query({schema: searchSchema}))
-  search({q}) {
-    return this.dictionary.search(q);
+  async search({q, view}) {
+    const response = await this.dictionary.search(q);
+    return view === 'full'
+      ? response
+      : {results: response.results.map(summarizeWord)};
   }
 
   @Get('entries/:id')

@@ -40,8 +40,8 @@ export const remoteDictionary = {
 
   search: async query => {
     checkQueryLength(query);
-    // Half of an emoji cannot be written in an address.
-    return get('search', {q: query.replace(/\p{Cs}/gu, '')});
+    // encodeURIComponent throws on a lone surrogate.
+    return get('search', {q: query.replace(/\p{Cs}/gu, ''), view: 'full'});
   },
 
   entry: id =>
