@@ -23,7 +23,7 @@ const scrollToHeading = (page, name) =>
     .evaluate(heading => heading.scrollIntoView());
 
 test('a first day', async ({device, page}) => {
-  await device.signIn({dailyNewGoal: 5});
+  await device.signIn();
   await device.openTab('Me');
   await getVisibleText(page, 'Plant your first words').waitFor();
   await shoot(page, 'me-empty');
@@ -37,8 +37,8 @@ test('a first day', async ({device, page}) => {
   await shoot(page, 'card-back-new');
   await getGradeButton(page, 'Again').click();
   await selectCardOption(page, 'Stop reviewing this');
-  for (const grade of ['Good', 'Easy', 'Good', 'Good']) {
-    await gradeCard(page, grade);
+  for (let remainingCount = 9; remainingCount > 0; remainingCount--) {
+    await gradeCard(page, 'Good');
   }
   await shoot(page, 'review-summary');
   await clickButton(page, 'Done');
