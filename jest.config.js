@@ -5,7 +5,9 @@ const SHIPPED_AS_SOURCE = [
   '@shopify/flash-list',
   '@?expo',
   'marked',
+  'p-limit',
   'standard-navigation',
+  'yocto-queue',
 ];
 
 export default {
@@ -14,6 +16,7 @@ export default {
     preset: `jest-expo/${platform}`,
     roots: ['<rootDir>/src'],
     testMatch: ['**/*.test.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
     resolver: 'react-native-worklets/jest/resolver',
     transformIgnorePatterns: [
       `/node_modules/(?!${SHIPPED_AS_SOURCE.join('|')})`,
