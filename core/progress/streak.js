@@ -1,26 +1,31 @@
-import {addDays} from './dates.js';
+import {DAY_MS} from '../access/durations.js';
 
-const runEndingOn = (studied, date) => {
-  let length = 0;
-  while (studied.has(addDays(date, -length))) {
-    length += 1;
+const toDayNumber = date => Date.parse(date) / DAY_MS;
+
+const countConsecutiveDays = (dayNumbers, lastDayNumber) => {
+  let dayCount = 0;
+  while (dayNumbers.has(lastDayNumber - dayCount)) {
+    dayCount += 1;
   }
-  return length;
+  return dayCount;
 };
 
 /**
- * Days in a row with a review, from their dates in any order. It is alive until
- * today ends, and includes tomorrow for someone who has just travelled west.
+ * Counts the consecutive `dates` (in any order) that end yesterday, today or
+ * tomorrow. Tomorrow occurs after the device moves to an earlier time zone.
  */
 export const streakOf = (dates, today) => {
-  const studied = new Set(dates);
-  const runTo = offset => runEndingOn(studied, addDays(today, offset));
-  return Math.max(runTo(1), runTo(0), runTo(-1));
+  const dayNumbers = new Set(dates.map(toDayNumber));
+  const lengths = [-1, 0, 1].map(offset =>
+    countConsecutiveDays(dayNumbers, toDayNumber(today) + offset),
+  );
+  return Math.max(...lengths);
 };
 
 export const longestStreakOf = dates => {
-  const studied = new Set(dates);
-  return dates
-    .filter(date => !studied.has(addDays(date, 1)))
-    .reduce((longest, end) => Math.max(longest, runEndingOn(studied, end)), 0);
+  const dayNumbers = new Set(dates.map(toDayNumber));
+  const lengths = [...dayNumbers]
+    .filter(dayNumber => !dayNumbers.has(dayNumber + 1))
+    .map(dayNumber => countConsecutiveDays(dayNumbers, dayNumber));
+  return Math.max(0, ...lengths);
 };

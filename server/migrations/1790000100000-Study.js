@@ -38,6 +38,7 @@ export class Study1790000100000 {
         PRIMARY KEY (user_id, entry_id)
       );
       CREATE INDEX ON cards (user_id, revision);
+      CREATE INDEX ON cards (user_id, interval_days) WHERE NOT deleted;
 
       CREATE TABLE review_logs (
         ${OWNED},
