@@ -44,7 +44,7 @@ export const PhrasebookScreen = ({navigation}) => {
     <Screen>
       <BackHeader title="Phrasebook" twin="生词本">
         <IconButton
-          icon="swap-vertical"
+          icon="ellipsis-horizontal"
           label="Import or export"
           onPress={() => setIsTransferring(true)}
         />

@@ -60,7 +60,7 @@ export const GrowthCard = ({standing}) => {
   const {title, spanDays} = SPANS[spanIndex];
   return (
     <Card>
-      <CardTitle title="Words known" twin="词汇">
+      <CardTitle title="Words known">
         {daysBetween(dates[0], today) > SPANS.at(-1).spanDays && (
           <Chip
             title={title}

@@ -1,7 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import {useDeferredValue} from 'react';
 import {StyleSheet} from 'react-native';
-import {addDays, correctRateBetween} from '../../../core/progress/index.js';
+import {
+  addDays,
+  correctRateBetween,
+  longestStreakOf,
+} from '../../../core/progress/index.js';
 import {
   ErrorView,
   IconButton,
@@ -23,8 +27,9 @@ import {StatTile, StatTiles} from './StatTiles.js';
 import {StrengthsCard} from './StrengthsCard.js';
 
 const Overview = ({standing}) => {
-  const {today, days, streak, knownCount, learningCount} = standing;
+  const {today, days, dates, streak, knownCount, learningCount} = standing;
   const weekRate = correctRateBetween(days, addDays(today, -6), today);
+  const hasHistory = days.length > 0;
   const isRestoringCards = useIsRestoringCards();
   if (isRestoringCards) {
     return <LoadingView message="Fetching your progress…" />;
@@ -36,13 +41,22 @@ const Overview = ({standing}) => {
           fill="cyan"
           value={knownCount}
           title="Words known"
-          note={learningCount > 0 && `+${learningCount} learning`}
+          note={
+            learningCount > 0 &&
+            `+${learningCount.toLocaleString('en-US')} learning`
+          }
         />
-        <StatTile fill="sun" value={streak} title="Day streak" />
+        <StatTile
+          fill="sun"
+          value={streak}
+          title="Day streak"
+          note={hasHistory && `best ${longestStreakOf(dates)}`}
+        />
         <StatTile
           fill="mint"
           value={formatPercent(weekRate)}
-          title="Right, 7 days"
+          title="Accuracy"
+          note={hasHistory && 'last 7 days'}
         />
       </StatTiles>
       <LevelCard standing={standing} />

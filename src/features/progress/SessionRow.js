@@ -1,3 +1,4 @@
+import dayjs from 'dayjs';
 import {StyleSheet, View} from 'react-native';
 import {countOf} from '../../../core/countOf.js';
 import {Row, Tag, Text} from '../../components/index.js';
@@ -6,7 +7,10 @@ import {formatDay, formatDuration, formatPercent} from './formats.js';
 export const SessionRow = ({session, today}) => (
   <Row accessible testID="past-session" style={styles.row}>
     <View style={styles.texts}>
-      <Text>{formatDay(session.date, today)}</Text>
+      <Text>
+        {formatDay(session.date, today)},{' '}
+        {dayjs(session.startedAt).format('HH:mm')}
+      </Text>
       <Text variant="small" color="muted">
         {[
           countOf(session.cardCount, 'card'),

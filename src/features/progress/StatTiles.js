@@ -1,5 +1,7 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {Row, Text, Tile} from '../../components/index.js';
+
+const MIN_TILE_WIDTH = 72;
 
 export const StatTiles = ({children}) => (
   <Row wrap style={styles.tiles}>
@@ -7,30 +9,31 @@ export const StatTiles = ({children}) => (
   </Row>
 );
 
-/** A figure on a colour. `note` is a second, smaller fact about it. */
-export const StatTile = ({fill, value, title, note}) => (
-  <Tile accessible fill={fill} testID={`stat ${title}`} style={styles.tile}>
-    <Text variant="title" bold color="onFill" testID="stat-value">
-      {value.toLocaleString('en-US')}
-    </Text>
-    <Text variant="caption" color="onFill" center>
-      {title}
-    </Text>
-    {note && (
-      <Text variant="caption" bold color="onFill" center>
-        {note}
+/** A `value` with its `title` and an optional `note`. Tiles wrap at large font scales. */
+export const StatTile = ({fill, value, title, note}) => {
+  const flexBasis = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
+  return (
+    <Tile
+      accessible
+      fill={fill}
+      testID={`stat ${title}`}
+      style={[styles.tile, {flexBasis}]}>
+      <Text variant="title" bold color="onFill" testID="stat-value">
+        {value.toLocaleString('en-US')}
       </Text>
-    )}
-  </Tile>
-);
+      <Text variant="caption" color="onFill" center>
+        {title}
+      </Text>
+      {note && (
+        <Text variant="caption" bold color="onFill" center>
+          {note}
+        </Text>
+      )}
+    </Tile>
+  );
+};
 
 const styles = StyleSheet.create({
   tiles: {alignItems: 'stretch'},
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    alignItems: 'center',
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-  },
+  tile: {flexGrow: 1, alignItems: 'center', paddingHorizontal: 2},
 });

@@ -10,7 +10,7 @@ const describe = list => {
   const count = stage => list[stage].length.toLocaleString('en-US');
   const known = `${count('known')} of ${count('all')} known`;
   return list.learning.length
-    ? `${known} · ${count('learning')} learning`
+    ? `${known} · ${count('learning')}\u00a0learning`
     : known;
 };
 

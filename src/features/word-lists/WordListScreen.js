@@ -120,6 +120,6 @@ export const WordListScreen = ({route}) => {
 
 const styles = StyleSheet.create({
   progress: {paddingHorizontal: size.gutter, paddingBottom: 14},
-  tabs: {paddingHorizontal: size.gutter, paddingTop: 14, columnGap: 16},
+  tabs: {paddingHorizontal: size.gutter, paddingTop: 14, columnGap: 20},
   words: {paddingHorizontal: size.gutter},
 });

@@ -10,7 +10,7 @@ import {
   Tile,
 } from '../../../components/index.js';
 import {useIsConcealed} from '../../../store/settings.js';
-import {Headword} from './Headword.js';
+import {Headword, useIsShortWindow} from './Headword.js';
 import {Meaning} from './Meaning.js';
 
 const LONG_PINYIN = 20;
@@ -31,28 +31,39 @@ const Example = ({example}) => (
 
 export const CardBack = ({word, example, warning}) => {
   const isHidden = useIsConcealed(word) && !warning.isWarned;
+  const isShortWindow = useIsShortWindow();
+  const audioButton = word.audioKey ? (
+    <AudioButton audioKey={word.audioKey} />
+  ) : null;
   return (
     <>
       <Headword word={word} />
-      <Pinyin
-        pinyin={word.pinyin}
-        variant={word.pinyin.length > LONG_PINYIN ? 'body' : 'title'}
-        center
-      />
+      <Row>
+        <Pinyin
+          pinyin={word.pinyin}
+          variant={word.pinyin.length > LONG_PINYIN ? 'body' : 'title'}
+          center
+          style={styles.pinyin}
+        />
+        {isShortWindow && audioButton}
+      </Row>
       <Row gap={6}>
         <RegisterTag word={word} />
         <HskTag word={word} />
       </Row>
       <Meaning word={word} {...warning} />
-      {word.audioKey ? (
-        <AudioButton audioKey={word.audioKey} style={styles.audio} />
-      ) : null}
+      {!isShortWindow && audioButton}
       {example && !isHidden && <Example example={example} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
-  audio: {marginVertical: 6},
-  example: {alignSelf: 'stretch', alignItems: 'center', paddingBottom: 2},
+  pinyin: {flexShrink: 1},
+  example: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    marginTop: 4,
+    paddingBottom: 2,
+  },
 });

@@ -1,4 +1,4 @@
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   formatInterval,
   GRADES,
@@ -9,6 +9,7 @@ import {now} from '../../../config/outside.js';
 import {TapGuard} from './TapGuard.js';
 
 export const GRADE_HEIGHT = 66;
+const MIN_BUTTON_WIDTH = 56;
 
 const LOOKS = {
   again: {title: 'Again', fill: 'coral'},
@@ -19,19 +20,20 @@ const LOOKS = {
 
 const GradeButton = ({grade, intervalDays, isUnchanged, onPress}) => {
   const {title, fill} = LOOKS[grade];
-  const outcome = spoken =>
+  const flexBasis = MIN_BUTTON_WIDTH * useWindowDimensions().fontScale;
+  const formatOutcome = spoken =>
     isUnchanged ? 'no change' : formatInterval(intervalDays, {spoken});
   return (
     <Touchable
-      label={`${title}, ${outcome(true)}`}
-      style={styles.button}
+      label={`${title}, ${formatOutcome(true)}`}
+      style={[styles.button, {flexBasis}]}
       onPress={onPress}>
       <Tile fill={fill} style={styles.tile}>
         <Text bold color="onFill">
           {title}
         </Text>
         <Text variant="caption" color="onFill">
-          {outcome(false)}
+          {formatOutcome(false)}
         </Text>
       </Tile>
     </Touchable>
@@ -58,7 +60,7 @@ export const GradeButtons = ({card, onGrade}) => {
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: 8},
-  button: {flexGrow: 1, minWidth: '21%'},
+  button: {flexGrow: 1},
   tile: {
     minHeight: GRADE_HEIGHT,
     alignItems: 'center',

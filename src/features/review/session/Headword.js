@@ -7,11 +7,14 @@ const SIZES_BY_LENGTH = [
   {upTo: 8, size: 38},
   {upTo: Infinity, size: 28},
 ];
-const SHORT_WINDOW = 700;
+const SHORT_WINDOW_HEIGHT = 700;
+
+export const useIsShortWindow = () =>
+  useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
 /** A card's word, as large as its length allows. */
 export const Headword = ({word}) => {
-  const scale = useWindowDimensions().height < SHORT_WINDOW ? 0.75 : 1;
+  const scale = useIsShortWindow() ? 0.75 : 1;
   const {size} = SIZES_BY_LENGTH.find(
     ({upTo}) => word.simplified.length <= upTo,
   );
