@@ -1,23 +1,18 @@
 import {randomUUID} from 'node:crypto';
 import Database from 'better-sqlite3';
 import {DAY_MS} from '../../core/access/index.js';
-import {openDictionary} from '../../core/dictionary/index.js';
 import {answerQuestion, startSession} from '../../core/scheduler/index.js';
 import {connectSync} from '../../core/sql/index.js';
 import {migrate} from '../../src/services/database/migrations.js';
 import {progressReads} from '../../src/services/study/progressReads.js';
 import {reviewPlanner} from '../../src/services/study/reviewPlanner.js';
 import {openStudyStore} from '../../src/services/study/studyStore.js';
-import {buildTestPack} from './pack.js';
+import {openTestDictionary} from './dictionary.js';
 
 export const START_DATE = '2025-06-10';
 export const START_TIME = new Date(`${START_DATE}T12:00`).getTime();
 
-const pack = await buildTestPack();
-
-export const dictionary = openDictionary(
-  connectSync(new Database(pack.file, {readonly: true})),
-);
+export const dictionary = await openTestDictionary();
 
 /** A new user's study store, planner and fake clock on an SQLite `connection`. */
 export const createPlannerFixture = async ({
