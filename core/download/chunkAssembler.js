@@ -32,16 +32,15 @@ export const createChunkAssembler = () => {
     const needed = piece.subarray(from, from + bytes.length - filled);
     bytes.set(needed, filled);
     chunk.filled += needed.length;
-    if (chunk.filled < bytes.length) {
-      return null;
-    }
-    chunk = null;
-    return bytes;
+    return chunk.filled === bytes.length ? bytes : null;
   };
 
   return {
     add,
     nextOffset,
+    clearChunk: () => {
+      chunk = null;
+    },
     /** `{index, filled}` of the chunk that was begun, if any. */
     partial: pack => (chunk?.pack === pack ? chunk : null),
   };

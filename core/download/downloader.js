@@ -8,113 +8,120 @@ import {blockerOf, isReadable, isRunning} from './state.js';
 import {findMissingChunks} from './verify.js';
 
 /**
- * The pack's whole life on a device. It is handed:
- * - `files`: a platform's packFiles, and `storage`: `{get, set}` of JSON values;
- * - `request(path, init)`: fetch with the session, and `sha256(bytes)`: a hex digest;
- * - `clock`: `now()`, and `after(ms, callback)`, which gives its canceller; `random()`;
- * - `openDictionary(connection)`, and `onSwitch(dictionary or null)`;
- * - `onSetback()`: a request went wrong, so the network is worth a look.
+ * Downloads, installs, updates and deletes the pack. `dependencies`:
+ * - `files`: a platform's packFiles adapter.
+ * - `storage`: `{get, set}` for JSON values.
+ * - `request(path, init)`: authenticated fetch.
+ * - `sha256(bytes)`: resolves to a hex digest.
+ * - `clock`: `now()`, and `after(ms, callback)`, which returns a cancel function.
+ * - `random()`: a number from 0 to 1, for backoff jitter.
+ * - `openDictionary(connection)`, and `onSwitch(dictionary | null)`.
+ * - `onSetback()`: called after each retryable request error.
  */
-export const createDownloader = parts => {
-  const {store, apply, readRecord, ...machine} = createPackStore(parts.storage);
-  const {getState, dispatch} = machine;
-  const shelf = createShelf({...parts, ...machine});
-  const shared = {
-    ...parts,
-    ...machine,
+export const createDownloader = dependencies => {
+  const packStore = createPackStore(dependencies.storage);
+  const {getState, dispatch, commitOrApply} = packStore;
+  const shelf = createShelf({...dependencies, ...packStore});
+  const context = {
+    ...dependencies,
+    ...packStore,
     shelf,
     assembler: createChunkAssembler(),
     server: {busyUntil: 0},
   };
-  let running = null;
-  let settled = Promise.resolve();
+  let runController = null;
+  let pendingChangeCount = 0;
+  let lastRun = Promise.resolve();
 
-  /** Stops the run, makes a change, and runs again if there is work. So runs never overlap. */
-  const interrupt = change => {
-    running?.abort();
-    running = new AbortController();
-    const {signal} = running;
-    const runAgain = () => runDownload({...shared, signal});
-    const changed = settled.then(change);
-    settled = changed.then(runAgain, runAgain);
-    return changed;
+  /**
+   * Aborts the current run, awaits it, calls `applyChange` and starts a new run,
+   * so runs never overlap. Resolves when `applyChange` has finished.
+   */
+  const restartRun = applyChange => {
+    runController?.abort();
+    runController = new AbortController();
+    const {signal} = runController;
+    const startRun = () => runDownload({...context, signal});
+    pendingChangeCount++;
+    const change = lastRun
+      .then(applyChange)
+      .finally(() => pendingChangeCount--);
+    lastRun = change.then(startRun, startRun);
+    return change;
   };
 
-  /** Opens the installed pack and picks up an unfinished download, from the device alone. */
-  const restore = async () => {
-    const record = await readRecord();
+  /** Opens the installed pack and resumes an unfinished download. Needs no network. */
+  const restoreState = async () => {
+    const record = await packStore.readRecord();
     if (!record) {
       return;
     }
     const {target, installed} = record;
     const missing = target
-      ? await findMissingChunks(parts.files, target).catch(() =>
+      ? await findMissingChunks(dependencies.files, target).catch(() =>
           chunkIndexes(target),
         )
       : [];
-    apply({type: 'restored', record, missing});
+    packStore.applyEvent({type: 'restored', record, missing});
     if (target && !isReadable(target)) {
       dispatch({type: 'cancelled'});
     }
     if (installed) {
       await shelf.openInstalled();
     }
-    // What is left of a lost pack may spare most of the next download.
-    interrupt(() => getState().notice !== 'lost' && shelf.sweep());
+    // The next download reuses the intact chunks of a pack that failed to open.
+    const shouldKeepFiles = getState().notice === 'lost';
+    restartRun(shouldKeepFiles ? undefined : shelf.sweep);
   };
 
   const setConditions = conditions => {
-    const blocker = blockerOf(getState());
+    const previousBlocker = blockerOf(getState());
     dispatch({type: 'conditionsChanged', conditions});
     if (
       getState().state === 'downloading' &&
-      blockerOf(getState()) !== blocker
+      blockerOf(getState()) !== previousBlocker
     ) {
-      interrupt();
+      restartRun();
     }
   };
 
-  /** Starts, resumes, retries or updates. */
-  const start = async ({allowsMetered = false} = {}) => {
-    const pack = getState();
-    const liftsBlock =
-      allowsMetered && !pack.allowsMetered && pack.state === 'downloading';
-    if (!isRunning(pack) || liftsBlock || running.isStopping) {
-      await interrupt(() => dispatch({type: 'started', allowsMetered}));
+  /** Starts, resumes, retries or updates. Does not restart an active run. */
+  const startDownload = async ({allowsMetered = false} = {}) => {
+    const isActive = isRunning(getState()) && pendingChangeCount === 0;
+    const grantsMetered = allowsMetered && !getState().allowsMetered;
+    if (!isActive || grantsMetered) {
+      await restartRun(() => dispatch({type: 'started', allowsMetered}));
     }
   };
 
-  /** Marks the run, so that a start right behind a stop is not taken for a second tap. */
-  const stop = async change => {
-    const stopped = interrupt(change);
-    const run = Object.assign(running, {isStopping: true});
-    await stopped.finally(() => (run.isStopping = false));
+  const pauseDownload = async () => {
+    if (getState().state !== 'verifying') {
+      await restartRun(() => commitOrApply({type: 'paused'}));
+    }
   };
+
+  /** Deletes the partial download and keeps the installed pack. */
+  const cancelDownload = () =>
+    restartRun(async () => {
+      await commitOrApply({type: 'cancelled'});
+      await shelf.sweep();
+    });
+
+  /** Refreshes `latest` from the manifest. On any error the previous value stays. */
+  const checkLatest = () =>
+    fetchManifest({...context, signal: new AbortController().signal}).catch(
+      () => {},
+    );
 
   return {
-    store,
-    restore,
+    store: packStore.store,
+    restoreState,
     setConditions,
-    start,
-    pause: async () => {
-      if (getState().state !== 'verifying') {
-        await stop(() => dispatch({type: 'paused'}));
-      }
-    },
-    /** Drops the download and keeps the installed pack. */
-    cancel: () =>
-      stop(() => {
-        dispatch({type: 'cancelled'});
-        return shelf.sweep();
-      }),
-    remove: () => stop(shelf.remove),
-    /** Asks what the server offers, and tells whether it answered. */
-    checkLatest: () =>
-      fetchManifest({...shared, signal: new AbortController().signal}).then(
-        () => true,
-        () => false,
-      ),
-    /** Resolves when the work in hand has come to rest. */
-    settled: () => settled,
+    startDownload,
+    pauseDownload,
+    cancelDownload,
+    deletePack: () => restartRun(shelf.remove),
+    checkLatest,
+    waitUntilIdle: () => lastRun,
   };
 };

@@ -2,38 +2,46 @@ import {chunkStart, endOfFirstGap, packEtag} from './chunks.js';
 import {Failure, Setback} from './errors.js';
 import {exchange} from './exchange.js';
 
-const REPORT_EVERY_MS = 250;
-// Past these the damage is no accident, and more tries would only cost data.
-const MAX_CORRUPT_IN_A_ROW = 3;
-const MAX_TRIES_OF_A_CHUNK = 4;
-// A network that always strips Range leaves only reading past the bytes we have.
-const WHOLE_REPLIES_TO_REFUSE = 3;
+export const PROGRESS_INTERVAL_MS = 250;
+// Beyond these limits corruption is systematic, and retries would only cost data.
+const MAX_CONSECUTIVE_CORRUPT_CHUNKS = 3;
+const MAX_ATTEMPTS_PER_CHUNK = 4;
+// After this many 200 responses to a range request, assume that a proxy strips
+// Range: accept the full body and skip the bytes already stored.
+const MAX_REJECTED_FULL_RESPONSES = 5;
 
-/** The first run of missing bytes, beginning inside the chunk that was cut off. */
-const nextGap = ({assembler, getState}) => {
+/** Returns the first contiguous missing byte range, which may start inside a partial chunk. */
+const findNextGap = ({assembler, getState}) => {
   const {target, missing} = getState();
-  const first = assembler.partial(target)?.index ?? missing[0];
+  const firstIndex = assembler.partial(target)?.index ?? missing[0];
   return {
-    first,
-    start: assembler.nextOffset(target, first),
+    firstIndex,
+    start: assembler.nextOffset(target, firstIndex),
     end: endOfFirstGap(
       target,
-      missing.filter(index => index >= first),
+      missing.filter(index => index >= firstIndex),
     ),
   };
 };
 
-const headersFor = (pack, {start, end}) => ({
+const createHeaders = (pack, {start, end}) => ({
   Range: `bytes=${start}-${end < pack.sizeBytes ? end - 1 : ''}`,
   'If-Range': packEtag(pack.version),
-  // A cache would give a corrupt chunk back, and keep a second copy of the pack.
+  // expo/fetch on Android otherwise asks for compression, even with Range.
+  'Accept-Encoding': 'identity',
+  // An HTTP cache would replay a corrupt chunk and store a second copy of the pack.
   'Cache-Control': 'no-cache, no-store',
 });
 
-/** Where in the pack the reply's body starts. */
-const offsetOf = ({status, headers}, pack, gap, tally) => {
+/** Returns the pack offset of the first body byte. Throws if the body is not `gap`. */
+const getBodyOffset = ({status, headers}, pack, gap, counters) => {
   if (status === 200) {
-    if (gap.start > 0 && ++tally.wholeReplies <= WHOLE_REPLIES_TO_REFUSE) {
+    counters.fullResponses++;
+    const isPartialRequest = gap.end - gap.start < pack.sizeBytes;
+    if (
+      isPartialRequest &&
+      counters.fullResponses <= MAX_REJECTED_FULL_RESPONSES
+    ) {
       throw new Setback('range');
     }
     return 0;
@@ -43,87 +51,98 @@ const offsetOf = ({status, headers}, pack, gap, tally) => {
   if (Number(start) !== gap.start || Number(size) !== pack.sizeBytes) {
     throw new Setback('range');
   }
-  tally.wholeReplies = 0;
+  counters.fullResponses = 0;
   return gap.start;
 };
 
-const createReporter = ({assembler, clock, dispatch}, pack) => {
-  let reportedAt = -Infinity;
-  const report = savedChunk => {
-    reportedAt = clock.now();
+/** Reads return hundreds of times a second, so progress inside a chunk is throttled. */
+const createProgressReporter = ({assembler, clock, dispatch}, pack) => {
+  let cancelTimer = null;
+  const reportProgress = savedChunk => {
+    cancelTimer?.();
+    cancelTimer = null;
     const partialBytes = assembler.partial(pack)?.filled;
-    dispatch({type: 'progressed', savedChunk, partialBytes, at: reportedAt});
+    dispatch({type: 'progressed', savedChunk, partialBytes, at: clock.now()});
   };
-  const isDue = () => Math.abs(clock.now() - reportedAt) >= REPORT_EVERY_MS;
-  return {report, reportIfDue: () => isDue() && report()};
+  const scheduleReport = () => {
+    cancelTimer ??= clock.after(PROGRESS_INTERVAL_MS, () => reportProgress());
+  };
+  return {reportProgress, scheduleReport};
 };
 
-/** Saves a chunk if it matches its digest, and tells whether it did. */
-const saveIfSound = async ({files, sha256, tally}, pack, index, bytes) => {
-  const digest = pack.chunks[index];
-  if ((await sha256(bytes)) === digest) {
+/** Writes chunk `index` if `bytes` match its digest. Returns whether it was written. */
+const saveValidChunk = async (
+  {files, sha256, counters},
+  pack,
+  index,
+  bytes,
+) => {
+  const expectedDigest = pack.chunks[index];
+  if ((await sha256(bytes)) === expectedDigest) {
     await files.writeChunk(pack, index, bytes);
     return true;
   }
-  tally.corruptTries[digest] = (tally.corruptTries[digest] ?? 0) + 1;
-  if (tally.corruptTries[digest] >= MAX_TRIES_OF_A_CHUNK) {
+  const attemptCount = (counters.corruptAttempts[expectedDigest] ?? 0) + 1;
+  counters.corruptAttempts[expectedDigest] = attemptCount;
+  if (attemptCount >= MAX_ATTEMPTS_PER_CHUNK) {
     throw new Failure('corrupt');
   }
   return false;
 };
 
 /**
- * Streams one gap to disk. A corrupt chunk is left as a new gap and the stream
- * goes on, since hanging up would waste all that is already on its way.
+ * Streams one gap to disk. A corrupt chunk stays missing and the stream continues,
+ * because closing the connection would discard the bytes in flight.
  */
 export const fetchGap = run => {
+  const {assembler} = run;
   const pack = run.getState().target;
-  const gap = nextGap(run);
-  const {report, reportIfDue} = createReporter(run, pack);
-  let index = gap.first;
-  let corruptInARow = 0;
-  const isFilled = () => chunkStart(pack, index) >= gap.end;
+  const gap = findNextGap(run);
+  const {reportProgress, scheduleReport} = createProgressReporter(run, pack);
+  let index = gap.firstIndex;
+  let consecutiveCorruptCount = 0;
+  const isGapFilled = () => chunkStart(pack, index) >= gap.end;
 
-  const takePiece = async (piece, offset) => {
-    let bytes;
-    while (
-      !isFilled() &&
-      (bytes = run.assembler.add(pack, index, piece, offset))
-    ) {
-      if (await saveIfSound(run, pack, index, bytes)) {
-        corruptInARow = 0;
-        report(index);
-      } else if (++corruptInARow >= MAX_CORRUPT_IN_A_ROW) {
+  const consumeBytes = async (bytes, offset) => {
+    while (!isGapFilled()) {
+      const chunk = assembler.add(pack, index, bytes, offset);
+      if (!chunk) {
+        return;
+      }
+      const isSaved = await saveValidChunk(run, pack, index, chunk).finally(
+        assembler.clearChunk,
+      );
+      if (isSaved) {
+        consecutiveCorruptCount = 0;
+        reportProgress(index);
+      } else if (++consecutiveCorruptCount >= MAX_CONSECUTIVE_CORRUPT_CHUNKS) {
         throw new Setback('corrupt');
       }
       index++;
     }
   };
 
-  return exchange(
-    run,
-    pack.url,
-    headersFor(pack, gap),
-    async (response, listen) => {
-      let offset = offsetOf(response, pack, gap, run.tally);
-      const reader = response.body.getReader();
-      run.dispatch({type: 'connected'});
-      try {
-        while (!isFilled()) {
-          reportIfDue();
-          const {done, value: piece} = await listen(() => reader.read());
-          if (done) {
-            throw new Setback('connection');
-          }
-          await takePiece(piece, offset);
-          offset += piece.length;
+  const readResponse = async (response, withIdleTimeout) => {
+    let offset = getBodyOffset(response, pack, gap, run.counters);
+    const reader = response.body.getReader();
+    run.dispatch({type: 'connected'});
+    try {
+      while (!isGapFilled()) {
+        scheduleReport();
+        const {done, value} = await withIdleTimeout(() => reader.read());
+        if (done) {
+          throw new Setback('connection');
         }
-      } finally {
-        report();
+        await consumeBytes(value, offset);
+        offset += value.length;
       }
-      if (corruptInARow > 0) {
-        throw new Setback('corrupt');
-      }
-    },
-  );
+    } finally {
+      reportProgress();
+    }
+    if (consecutiveCorruptCount > 0) {
+      throw new Setback('corrupt');
+    }
+  };
+
+  return exchange(run, pack.url, createHeaders(pack, gap), readResponse);
 };

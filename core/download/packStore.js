@@ -4,36 +4,40 @@ import {INITIAL_STATE, recordOf, reduce} from './state.js';
 
 const RECORD_KEY = 'pack';
 
-/** The state machine in a store, with its lasting part saved in `storage`. */
+/** Wraps the reducer in a store and persists `recordOf(state)` in `storage`. */
 export const createPackStore = storage => {
   const store = createStore(() => INITIAL_STATE);
   const {getState} = store;
-  const apply = event => store.setState(reduce(getState(), event), true);
+  const applyEvent = event => store.setState(reduce(getState(), event), true);
 
-  /** For events that hold even if a full disk can't record them, such as a pause. */
+  /** Applies `event` synchronously and persists the result in the background. */
   const dispatch = event => {
-    const before = recordOf(getState());
-    apply(event);
+    const previousRecord = recordOf(getState());
+    applyEvent(event);
     const record = recordOf(getState());
-    if (!shallow(before, record)) {
+    if (!shallow(previousRecord, record)) {
       storage.set(RECORD_KEY, record).catch(() => {});
     }
   };
 
-  /** For events that count only once they are recorded. */
+  /** Persists the result of `event`, then applies it. Rejects if the write fails. */
   const commit = async event => {
-    const before = getState();
-    await storage.set(RECORD_KEY, recordOf(reduce(before, event)));
-    // An event in the meantime has saved a record without this one.
-    return getState() === before ? apply(event) : commit(event);
+    const previousState = getState();
+    await storage.set(RECORD_KEY, recordOf(reduce(previousState, event)));
+    // A concurrent dispatch may have overwritten the record without this event.
+    return getState() === previousState ? applyEvent(event) : commit(event);
   };
+
+  /** Like `commit`, but applies `event` even if the write fails, as on a full disk. */
+  const commitOrApply = event => commit(event).catch(() => applyEvent(event));
 
   return {
     store,
     getState,
-    apply,
+    applyEvent,
     dispatch,
     commit,
+    commitOrApply,
     readRecord: () => storage.get(RECORD_KEY),
   };
 };

@@ -58,7 +58,7 @@ const verifyAndInstall = async run => {
   stopIfAborted(run.signal);
   if (missing.length > 0) {
     // A disk that spoils its repairs too would be fed for ever.
-    if (++run.tally.repairs > 1) {
+    if (++run.counters.repairs > 1) {
       throw new Error('The disk does not keep what is written to it.');
     }
     run.dispatch({type: 'foundDamage', missing});
@@ -125,7 +125,7 @@ const stepUntilDone = async run => {
 export const runDownload = async parts => {
   const run = {
     ...parts,
-    tally: {wholeReplies: 0, repairs: 0, corruptTries: {}},
+    counters: {fullResponses: 0, repairs: 0, corruptAttempts: {}},
   };
   try {
     await stepUntilDone(run);

@@ -9,6 +9,7 @@ export const createShelf = ({
   getState,
   dispatch,
   commit,
+  commitOrApply,
 }) => {
   let current = null;
 
@@ -67,7 +68,7 @@ export const createShelf = ({
   };
 
   const remove = async () => {
-    dispatch({type: 'removed'});
+    await commitOrApply({type: 'removed'});
     await switchTo(null);
     await sweep();
   };

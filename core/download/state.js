@@ -99,9 +99,11 @@ const EVENTS = {
     }),
   },
   conditionsChanged: {
-    changes: (pack, {conditions}) => ({
-      conditions: {...pack.conditions, ...conditions},
-    }),
+    changes: (pack, event) => {
+      const conditions = {...pack.conditions, ...event.conditions};
+      const isBlocked = blockerOf({...pack, conditions}) !== null;
+      return isBlocked ? {conditions, retry: null, samples: []} : {conditions};
+    },
   },
   offered: {changes: (_, {manifest}) => ({latest: summaryOf(manifest)})},
   started: {
@@ -147,7 +149,7 @@ const EVENTS = {
   },
   downloaded: {
     from: ['downloading'],
-    changes: () => ({...AT_REST, state: 'verifying'}),
+    changes: ({target}) => target && {...AT_REST, state: 'verifying'},
   },
   foundDamage: {
     from: ['verifying'],

@@ -15,18 +15,19 @@ const askAboutMobileData = pack => {
   });
 };
 
-/** Starts, resumes, retries or updates. Without leave to use mobile data it waits for Wi-Fi. */
+/** Starts, resumes, retries or updates. On a metered network it asks first; if declined, it waits for Wi-Fi. */
 export const startDownload = async () => {
   const pack = downloader.store.getState();
   const mustAsk = pack.conditions.metered && !pack.allowsMetered;
-  await downloader.start({
+  await downloader.startDownload({
     allowsMetered: mustAsk && (await askAboutMobileData(pack)),
   });
 };
 
-export const allowMobileData = () => downloader.start({allowsMetered: true});
+export const allowMobileData = () =>
+  downloader.startDownload({allowsMetered: true});
 
-export const pauseDownload = () => downloader.pause();
+export const pauseDownload = () => downloader.pauseDownload();
 
 export const cancelDownload = async () => {
   const {downloadedBytes} = downloader.store.getState();
@@ -40,7 +41,7 @@ export const cancelDownload = async () => {
       danger: true,
     }));
   if (agreed) {
-    await downloader.cancel();
+    await downloader.cancelDownload();
   }
 };
 
@@ -53,7 +54,7 @@ export const deletePack = async () => {
     danger: true,
   });
   if (agreed) {
-    await downloader.remove();
+    await downloader.deletePack();
     showToast('Dictionary pack deleted');
   }
 };

@@ -46,7 +46,7 @@ export const launchDownloader = () => {
     downloader.setConditions({online, metered});
   followNetwork(useNetwork.getState());
   useNetwork.subscribe(followNetwork);
-  return downloader.restore();
+  return downloader.restoreState();
 };
 
 /** The pack belongs to the device, but fetching it needs a session. */

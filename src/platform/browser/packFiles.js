@@ -71,6 +71,9 @@ export const packFiles = {
         assetId,
         forceOverwrite: true,
       });
+    } catch (error) {
+      await deleteDatabase(packId(pack));
+      throw error;
     } finally {
       URL.revokeObjectURL(assetId);
     }
