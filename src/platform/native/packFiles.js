@@ -1,5 +1,4 @@
 import {Directory, File, FileMode, Paths} from 'expo-file-system';
-import {Platform} from 'react-native';
 import {
   chunkEnd,
   chunkIndexes,
@@ -9,51 +8,50 @@ import {
 } from '../../../core/download/index.js';
 import {openPackDatabase, packDatabaseName} from '../packDatabase.js';
 
-// The pack must stay out of cloud backups. Android's are off in app.json. iOS backs
-// up all but Caches and expo-file-system can't exempt a file, so there it may be purged.
-const folder = () =>
-  new Directory(Platform.OS === 'ios' ? Paths.cache : Paths.document, 'packs');
+// The system never purges the document directory. It is kept out of cloud backups by
+// plugins/withPackBackupExclusion.cjs on iOS and by allowBackup in app.json on Android.
+const getPackDirectory = () => new Directory(Paths.document, 'packs');
 
-const nameOf = pack => packDatabaseName(packId(pack));
+const getFileName = pack => packDatabaseName(packId(pack));
 
-const fileOf = pack => new File(folder(), nameOf(pack));
+const getFile = pack => new File(getPackDirectory(), getFileName(pack));
 
-// File calls block the JavaScript thread, so taps get a turn between them.
-const letOthersRun = () => new Promise(resolve => setTimeout(resolve));
+// File calls are synchronous, so a loop over chunks must yield for touch events.
+const yieldToEventLoop = () => new Promise(resolve => setTimeout(resolve));
 
 // Not `file.write` with `append`: on iOS a full disk makes that raise an Objective-C exception.
-const atChunk = (pack, index, mode, work) => {
-  const handle = fileOf(pack).open(mode);
+const withHandleAtChunk = (pack, index, mode, callback) => {
+  const handle = getFile(pack).open(mode);
   try {
     handle.offset = chunkStart(pack, index);
-    return work(handle);
+    return callback(handle);
   } finally {
     handle.close();
   }
 };
 
-/** Chunks are written into place in one file, which is then opened where it lies. */
+/** Writes each chunk at its offset in one file, which SQLite then opens without a copy. */
 export const packFiles = {
-  /** A chunk that was skipped reads as zeros, which verifying finds. */
+  /** A skipped chunk below the end of the file reads as zeros, which verification detects. */
   savedChunks: async pack => {
-    const file = fileOf(pack);
+    const file = getFile(pack);
     const size = file.exists ? file.size : 0;
     return chunkIndexes(pack).filter(index => chunkEnd(pack, index) <= size);
   },
 
   writeChunk: async (pack, index, bytes) => {
-    const file = fileOf(pack);
+    const file = getFile(pack);
     if (!file.exists) {
       file.create({intermediates: true});
     }
-    atChunk(pack, index, FileMode.ReadWrite, handle =>
+    withHandleAtChunk(pack, index, FileMode.ReadWrite, handle =>
       handle.writeBytes(bytes),
     );
   },
 
   readChunk: async (pack, index) => {
-    await letOthersRun();
-    return atChunk(pack, index, FileMode.ReadOnly, handle =>
+    await yieldToEventLoop();
+    return withHandleAtChunk(pack, index, FileMode.ReadOnly, handle =>
       handle.readBytes(chunkSize(pack, index)),
     );
   },
@@ -64,13 +62,18 @@ export const packFiles = {
 
   install: async () => {},
 
-  open: pack => openPackDatabase(packId(pack), folder().uri),
+  open: pack => openPackDatabase(packId(pack), getPackDirectory().uri),
 
   keepOnly: async ({installed, target}) => {
-    const kept = [installed, target].filter(Boolean).map(nameOf);
-    const items = folder().exists ? folder().list() : [];
-    items
-      .filter(item => !kept.includes(item.name))
-      .forEach(item => item.delete());
+    const directory = getPackDirectory();
+    if (!directory.exists) {
+      return;
+    }
+    const keptNames = [installed, target].filter(Boolean).map(getFileName);
+    for (const entry of directory.list()) {
+      if (!keptNames.includes(entry.name)) {
+        entry.delete();
+      }
+    }
   },
 };
