@@ -1,6 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import {create} from 'zustand';
 import {outside} from '../config/outside.js';
+import {onForeground} from './foreground.js';
 
 /** `online` means that our own server answers, so a captive portal is offline. */
 export const useNetwork = create(() => ({online: true, metered: false}));
@@ -34,4 +35,6 @@ export const watchNetwork = () => {
         metered: type === 'cellular' || Boolean(details?.isConnectionExpensive),
       })),
   );
+  // iOS delivers no network events to a suspended app.
+  onForeground(recheckNetwork);
 };

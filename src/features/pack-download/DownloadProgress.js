@@ -7,9 +7,20 @@ import {
   shareOf,
   sizeOf,
 } from './amounts.js';
+import {KeepAwake} from './KeepAwake.js';
 import {useStatus} from './useStatus.js';
 
-const figuresOf = ({pack, phase, isUnderWay}) => {
+const FILL_BY_PHASE = {installed: 'mint', failed: 'coral'};
+
+// Auto-lock suspends the app on iOS, which would stop a download that the user is watching.
+const KEEP_AWAKE_PHASES = [
+  'downloading',
+  'retrying',
+  'verifying',
+  'installing',
+];
+
+const getFigures = ({pack, phase, isUnderWay}) => {
   if (isUnderWay) {
     return {
       main: formatPercent(pack),
@@ -31,8 +42,8 @@ const figuresOf = ({pack, phase, isUnderWay}) => {
 
 export const DownloadProgress = () => {
   const status = useStatus();
-  const {phase, icon, message, aside, isError, isQuiet} = status;
-  const {main, side, share} = figuresOf(status);
+  const {phase, icon, message, detail, restartMessage} = status;
+  const {main, side, share} = getFigures(status);
   return (
     <View style={styles.progress}>
       <Row wrap style={styles.figures}>
@@ -44,14 +55,14 @@ export const DownloadProgress = () => {
       <ProgressBar
         label="Dictionary download"
         share={share}
-        fill={{installed: 'mint', failed: 'coral'}[phase]}
+        fill={FILL_BY_PHASE[phase]}
       />
-      {isQuiet ? (
-        <Text color="muted">{message}</Text>
-      ) : (
-        <Notice icon={icon} message={message} error={isError} />
+      {message && (
+        <Notice icon={icon} message={message} error={phase === 'failed'} />
       )}
-      {aside && <Notice message={aside} />}
+      {detail && <Text color="muted">{detail}</Text>}
+      {restartMessage && <Notice message={restartMessage} />}
+      {KEEP_AWAKE_PHASES.includes(phase) && <KeepAwake />}
     </View>
   );
 };

@@ -6,7 +6,7 @@ import {cancelDownload, deletePack} from './actions.js';
 import {formatPercent, formatSize, sizeOf} from './amounts.js';
 import {useStatus} from './useStatus.js';
 
-const installedRow = ({pack, phase}) => ({
+const createInstalledRow = ({pack, phase}) => ({
   icon: 'checkmark-circle-outline',
   title: 'Installed',
   detail:
@@ -17,11 +17,11 @@ const installedRow = ({pack, phase}) => ({
   value: formatSize(pack.installed.sizeBytes),
 });
 
-const downloadRow = ({pack, brief, isUnderWay}) => ({
+const createDownloadRow = ({pack, summary, isUnderWay}) => ({
   icon: 'cloud-download-outline',
   title: pack.installed ? 'Update dictionary' : 'Download dictionary',
   ...(isUnderWay
-    ? {detail: brief, value: formatPercent(pack)}
+    ? {detail: summary, value: formatPercent(pack)}
     : {
         detail: pack.installed
           ? `Version ${pack.latest.version}`
@@ -51,17 +51,17 @@ export const PackSettings = () => {
   const status = useStatus();
   const {installed} = status.pack;
   const rows = [
-    installed && installedRow(status),
-    status.phase !== 'installed' && downloadRow(status),
+    installed && createInstalledRow(status),
+    status.phase !== 'installed' && createDownloadRow(status),
     status.isUnderWay && CANCEL_ROW,
     installed && DELETE_ROW,
   ].filter(Boolean);
 
   return (
     <View>
-      {rows.map((row, place) => (
+      {rows.map((row, index) => (
         <View key={row.title}>
-          {place > 0 && <Divider />}
+          {index > 0 && <Divider />}
           <ListRow onPress={() => navigation.navigate('Download')} {...row} />
         </View>
       ))}

@@ -5,18 +5,18 @@ import {beanCorners, makeStyles, radius, size} from '../../theme/index.js';
 import {formatPercent, shareOf} from './amounts.js';
 import {useStatus} from './useStatus.js';
 
-const OFFERS = {none: 'Download', update: 'Update', failed: 'Details'};
+const ACTION_LABELS = {none: 'Download', update: 'Update', failed: 'Details'};
 
-/** A slim line on the Dictionary tab that leads to the Download screen. Gone once all is well. */
+/** A one-line download status on the Dictionary tab that opens the Download screen. */
 export const PackStrip = () => {
   const styles = useStyles();
   const navigation = useNavigation();
-  const {pack, phase, icon, brief, aside, isError} = useStatus();
-  if (phase === 'installed') {
+  const {pack, phase, icon, summary} = useStatus();
+  if (!summary) {
     return null;
   }
-  const offer = OFFERS[phase];
-  const color = isError ? 'danger' : 'text';
+  const actionLabel = ACTION_LABELS[phase];
+  const color = phase === 'failed' ? 'danger' : 'text';
   return (
     <Touchable
       testID="pack-strip"
@@ -25,11 +25,9 @@ export const PackStrip = () => {
       <Icon name={icon} size={20} color={color} />
       <View style={styles.middle}>
         <Text variant="small" color={color}>
-          {aside && phase === 'downloading'
-            ? 'Restarted for a newer dictionary'
-            : brief}
+          {summary}
         </Text>
-        {!offer && (
+        {!actionLabel && (
           <View aria-hidden>
             <ProgressBar share={shareOf(pack)} height={4} />
           </View>
@@ -38,9 +36,9 @@ export const PackStrip = () => {
       <Text
         variant="small"
         bold
-        color={offer ? 'link' : 'text'}
+        color={actionLabel ? 'link' : 'text'}
         style={styles.end}>
-        {offer ?? formatPercent(pack)}
+        {actionLabel ?? formatPercent(pack)}
       </Text>
     </Touchable>
   );

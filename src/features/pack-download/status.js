@@ -1,15 +1,7 @@
 import {phaseOf, speedOf} from '../../../core/download/index.js';
-import {
-  formatDuration,
-  formatSize,
-  formatSpace,
-  formatSpeed,
-  sizeOf,
-} from './amounts.js';
+import {formatDuration, formatSpace, formatSpeed, sizeOf} from './amounts.js';
 
-const OFFLINE = "You're offline — download will resume when connected";
-
-const FAILURES = {
+const FAILURE_MESSAGES = {
   space: ({bytes}) =>
     `Not enough space. Free ${formatSpace(bytes)}, then retry. What you've downloaded is kept.`,
   storage: ({bytes}) =>
@@ -21,96 +13,122 @@ const FAILURES = {
   unreadable: () =>
     "The downloaded dictionary couldn't be opened, so it wasn't installed.",
   format: () =>
-    'This version of Cidou can’t read the latest dictionary. Update the app, then retry.',
+    "This version of Cidou can't read the latest dictionary. Update the app, then retry.",
 };
 
-const NOTICES = {
-  lost: 'The offline dictionary is gone, perhaps cleared to free space. Download it again.',
-  outdated:
-    'This version of Cidou needs a newer dictionary. Download it to search offline again.',
-  replaced:
-    'A newer dictionary replaced the one you were downloading, so the download started again.',
+const MISSING_PACK_TEXTS = {
+  lost: {
+    summary: 'Dictionary missing',
+    message:
+      'The offline dictionary is no longer on this device. Download it again.',
+  },
+  outdated: {
+    summary: 'Dictionary too old',
+    message:
+      'This version of Cidou needs a newer dictionary. Download it to search offline again.',
+  },
 };
 
-const withSize = (text, pack) =>
-  sizeOf(pack) ? `${text} · ${formatSize(sizeOf(pack))}` : text;
+const RETRY_MESSAGES = {
+  connection: 'The connection dropped.',
+  corrupt: 'A part arrived damaged.',
+};
 
-const paceOf = (pack, now) => {
+const RESTART_MESSAGE =
+  'A newer dictionary replaced the one you were downloading, so the download started again.';
+
+const formatTransferRate = (pack, now) => {
   const speed = speedOf(pack.samples, now);
-  if (!speed) {
-    return speed === null ? 'Connecting…' : 'Waiting for data…';
+  if (speed === null) {
+    return 'Connecting…';
+  }
+  if (speed === 0) {
+    return 'Waiting for data…';
   }
   const secondsLeft = (sizeOf(pack) - pack.downloadedBytes) / speed;
   return `${formatSpeed(speed)} · about ${formatDuration(secondsLeft)} left`;
 };
 
-const offerOf = pack => {
-  if (pack.notice) {
-    return {icon: 'information-circle-outline', message: NOTICES[pack.notice]};
+const describeOffer = pack => {
+  if (!pack.conditions.online) {
+    return {
+      icon: 'cloud-offline-outline',
+      message:
+        "You're offline. Tap Download, and it will start when you're connected.",
+    };
   }
-  return pack.conditions.online
-    ? {
-        icon: 'cloud-download-outline',
-        message: 'You can keep using Cidou while it downloads.',
-        brief: withSize('Search offline too', pack),
-        isQuiet: true,
-      }
-    : {
-        icon: 'cloud-offline-outline',
-        message: "You're offline, and the dictionary isn't on this device yet.",
-      };
-};
-
-const retryOf = ({retry}, now) => {
-  const cause =
-    {connection: 'The connection dropped.', corrupt: 'A part arrived damaged.'}[
-      retry.kind
-    ] ?? "The server couldn't send it.";
-  const when =
-    retry.at > now ? ` in ${formatDuration((retry.at - now) / 1000)}.` : '…';
+  if (pack.notice) {
+    return {
+      icon: 'information-circle-outline',
+      ...MISSING_PACK_TEXTS[pack.notice],
+    };
+  }
   return {
-    icon: 'refresh',
-    message: `${cause} Trying again${when}`,
-    brief: 'Reconnecting…',
+    icon: 'cloud-download-outline',
+    summary: 'Search offline too',
+    detail: 'You can keep using Cidou while it downloads.',
   };
 };
 
-const STATUSES = {
-  none: offerOf,
-  update: pack => ({
+const getTransferSummary = ({notice, installed}) => {
+  if (notice === 'replaced') {
+    return 'Restarted: new version';
+  }
+  return installed ? 'Updating dictionary' : 'Downloading dictionary';
+};
+
+const describeRetry = ({retry}, now) => ({
+  icon: 'refresh',
+  summary: 'Reconnecting…',
+  message: RETRY_MESSAGES[retry.kind] ?? "The server couldn't send it.",
+  detail:
+    retry.at > now
+      ? `Trying again in ${formatDuration((retry.at - now) / 1000)}`
+      : 'Trying again…',
+});
+
+const DESCRIBE_BY_PHASE = {
+  none: describeOffer,
+  update: () => ({
     icon: 'sparkles-outline',
+    summary: 'Newer dictionary',
     message:
       'A newer dictionary is ready. Yours keeps working while it downloads.',
-    brief: withSize('Newer dictionary', pack),
   }),
   downloading: (pack, now) => ({
     icon: 'cloud-download-outline',
-    message: paceOf(pack, now),
-    brief: pack.installed ? 'Updating dictionary' : 'Downloading dictionary',
-    isQuiet: true,
+    summary: getTransferSummary(pack),
+    detail: formatTransferRate(pack, now),
   }),
-  offline: () => ({icon: 'cloud-offline-outline', message: OFFLINE}),
+  offline: () => ({
+    icon: 'cloud-offline-outline',
+    summary: 'Offline — will resume',
+    message: "You're offline — download will resume when connected",
+  }),
   wifi: () => ({
     icon: 'wifi-outline',
+    summary: 'Waiting for Wi-Fi',
     message: "You're on mobile data, so the download is waiting for Wi-Fi.",
-    brief: 'Waiting for Wi-Fi',
   }),
   signIn: () => ({
     icon: 'person-outline',
+    summary: 'Waiting for sign-in',
     message: 'The download will carry on when you sign in.',
   }),
-  retrying: retryOf,
+  retrying: describeRetry,
   paused: () => ({
     icon: 'pause-circle-outline',
+    summary: 'Download paused',
     message: "Paused. What you've downloaded is kept.",
-    brief: 'Download paused',
   }),
   verifying: () => ({
     icon: 'shield-checkmark-outline',
+    summary: 'Verifying…',
     message: 'Verifying the download…',
   }),
   installing: () => ({
     icon: 'file-tray-outline',
+    summary: 'Installing…',
     message: 'Installing the dictionary…',
   }),
   installed: () => ({
@@ -119,18 +137,24 @@ const STATUSES = {
   }),
   failed: ({failure}) => ({
     icon: 'alert-circle-outline',
-    message: FAILURES[failure.reason](failure),
-    isError: true,
+    summary:
+      failure.reason === 'space' ? 'Not enough space' : 'Download failed',
+    message: FAILURE_MESSAGES[failure.reason](failure),
   }),
 };
 
 /**
- * What to tell the learner: `{phase, icon, message, brief, isError?, isQuiet?, aside?}`.
- * `brief` is for tight places, and `aside` explains a restart.
+ * Returns `{phase, icon}` and the texts that apply to `pack`, each optional:
+ * - `summary`: one line for the strip at 320 points. Without it the strip is hidden.
+ * - `message`: the screen's notice, which screen readers announce.
+ * - `detail`: speed, countdown or a hint. It may change every second, so it is not announced.
+ * - `restartMessage`: why the download restarted from 0.
  */
-export const statusOf = (pack, now) => {
+export const getStatus = (pack, now) => {
   const phase = phaseOf(pack);
-  const status = STATUSES[phase](pack, now);
-  const aside = pack.notice === 'replaced' ? NOTICES.replaced : undefined;
-  return {phase, brief: status.message, aside, ...status};
+  return {
+    phase,
+    restartMessage: pack.notice === 'replaced' ? RESTART_MESSAGE : undefined,
+    ...DESCRIBE_BY_PHASE[phase](pack, now),
+  };
 };
