@@ -5,7 +5,7 @@ import {copyText} from '../../../src/services/clipboard.js';
 import {publicHttp} from '../../../src/services/http/index.js';
 import {endSession, startSession} from '../../../src/services/session.js';
 import {advanceDays, devClock, useDevClock} from '../devClock.js';
-import {DownloadFaults} from '../DownloadFaults.js';
+import {DownloadSection} from './DownloadSection.js';
 import {Chips, Section} from './Section.js';
 import {StoreSections} from './StoreSections.js';
 
@@ -61,10 +61,8 @@ export const Sections = ({status: {codes, subscription, run}, onSignedIn}) => {
         ))}
       </Section>
       <Time run={run} />
+      <DownloadSection run={run} />
       <StoreSections subscription={subscription} run={run} />
-      <Section title="Dictionary download">
-        <DownloadFaults />
-      </Section>
     </>
   );
 };
