@@ -1,29 +1,13 @@
 import {z} from 'zod';
+import {idSchema} from './ids.js';
+import {scriptSchema} from './settings.js';
+import {createTextSchema} from './text.js';
 
 export const MAX_MESSAGE_LENGTH = 2000;
 export const MAX_ABOUT_LENGTH = 200;
 export const MESSAGES_PER_REQUEST = 20;
 export const MESSAGES_PER_DAY = 200;
 const MAX_TITLE_LENGTH = 60;
-
-// PostgreSQL rejects NUL, and UTF-8 cannot encode a lone surrogate.
-const CONTROL_OR_LONE_SURROGATE = /(?![\n\t])[\p{Cc}\p{Cs}]/gu;
-const VISIBLE_CHARACTER = /[^\s\p{Cf}]/u;
-
-export const stripControlCharacters = text =>
-  text.replace(CONTROL_OR_LONE_SURROGATE, '');
-
-const normalizeText = text => stripControlCharacters(text).trim();
-
-/** Counts code points, so 𠮷 is one character. */
-export const countCharacters = text => [...normalizeText(text)].length;
-
-const createTextSchema = (maxLength, emptyMessage, tooLongMessage) =>
-  z
-    .string(emptyMessage)
-    .transform(normalizeText)
-    .refine(text => VISIBLE_CHARACTER.test(text), emptyMessage)
-    .refine(text => countCharacters(text) <= maxLength, tooLongMessage);
 
 export const questionSchema = createTextSchema(
   MAX_MESSAGE_LENGTH,
@@ -37,16 +21,13 @@ export const titleSchema = createTextSchema(
   `A title can have up to ${MAX_TITLE_LENGTH} characters.`,
 ).transform(title => title.replace(/\s+/g, ' '));
 
-const idSchema = z.guid('That is not a valid id.').toLowerCase();
-
-export const conversationParamsSchema = z.object({id: idSchema});
 export const renameRequestSchema = z.object({title: titleSchema});
 
 /** Keeps only the last user turn of `messages`, as `question`. */
 export const messageRequestSchema = z
   .object({
     conversationId: idSchema.nullish(),
-    script: z.enum(['simplified', 'traditional']).default('simplified'),
+    script: scriptSchema.default('simplified'),
     about: createTextSchema(MAX_ABOUT_LENGTH).nullish(),
     messages: z
       .array(z.looseObject({role: z.string(), text: z.string()}))

@@ -1,4 +1,12 @@
 import {Module} from '@nestjs/common';
+import {TypeOrmModule} from '@nestjs/typeorm';
+import {Setting} from './setting.entity.js';
+import {SettingsController} from './settings.controller.js';
+import {SettingsService} from './settings.service.js';
 
-@Module({})
+@Module({
+  imports: [TypeOrmModule.forFeature([Setting])],
+  controllers: [SettingsController],
+  providers: [SettingsService],
+})
 export class SettingsModule {}

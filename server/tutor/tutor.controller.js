@@ -11,8 +11,8 @@ import {
   Post,
   Res,
 } from '@nestjs/common';
+import {idParamsSchema} from '../../core/validation/ids.js';
 import {
-  conversationParamsSchema,
   messageRequestSchema,
   renameRequestSchema,
 } from '../../core/validation/tutor.js';
@@ -21,7 +21,7 @@ import {RequiresAccess} from '../entitlement/access.guard.js';
 import {ConversationsService} from './conversations.service.js';
 import {TutorService} from './tutor.service.js';
 
-const ConversationParams = () => Param({schema: conversationParamsSchema});
+const ConversationParams = () => Param({schema: idParamsSchema});
 
 @Controller('tutor')
 @Dependencies(TutorService, ConversationsService)

@@ -1,5 +1,5 @@
 import {Dependencies, Injectable, Logger} from '@nestjs/common';
-import {stripControlCharacters} from '../../core/validation/tutor.js';
+import {stripControlCharacters} from '../../core/validation/text.js';
 import {describeError, LANGUAGE_MODEL} from '../common/index.js';
 import {DictionaryService} from '../dictionary/dictionary.service.js';
 import {ModelError} from '../language-model/index.js';

@@ -2,7 +2,15 @@ import {StyleSheet, View} from 'react-native';
 import {size} from '../theme/index.js';
 
 export const Row = ({gap = size.gap, wrap = false, style, ...props}) => (
-  <View style={[styles.row, wrap && styles.wrap, {gap}, style]} {...props} />
+  <View
+    style={[
+      styles.row,
+      wrap && styles.wrap,
+      {columnGap: gap, rowGap: gap},
+      style,
+    ]}
+    {...props}
+  />
 );
 
 const styles = StyleSheet.create({

@@ -1,3 +1,4 @@
+export * from './Avatar.js';
 export * from './BeanMark.js';
 export * from './BottomSheet.js';
 export * from './Button.js';

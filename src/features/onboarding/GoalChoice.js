@@ -55,7 +55,7 @@ export const GoalChoice = ({goal, onChange}) => (
     <Notice
       icon="leaf-outline"
       fill="mint"
-      message={`Up to ${(goal * 30).toLocaleString('en')} new words in your first month`}
+      message={`Up to ${(goal * 30).toLocaleString('en')} new words a month`}
     />
   </>
 );

@@ -1,1 +1,3 @@
-export const profileFeature = {};
+import {ProfileScreen} from './ProfileScreen.js';
+
+export const profileFeature = {screens: {Profile: ProfileScreen}};

@@ -23,6 +23,7 @@ export const Candidates = ({strokes, onSelect}) => {
     <ScrollView
       // Remounting scrolls back to the best candidate.
       key={characters.join('')}
+      testID="candidates"
       horizontal
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={styles.list}>

@@ -1,9 +1,7 @@
 import {StyleSheet} from 'react-native';
 import {countOf} from '../../../../core/countOf.js';
-import {
-  countCharacters,
-  MAX_MESSAGE_LENGTH,
-} from '../../../../core/validation/tutor.js';
+import {countCharacters} from '../../../../core/validation/text.js';
+import {MAX_MESSAGE_LENGTH} from '../../../../core/validation/tutor.js';
 import {Row, Text} from '../../../components/index.js';
 import {useRemainingMessageCount} from '../state/availability.js';
 

@@ -1,0 +1,26 @@
+import {z} from 'zod';
+import {DAILY_GOAL, dailyNewGoalSchema} from './onboarding.js';
+
+export const DEFAULT_SETTINGS = {
+  contentWarnings: true,
+  script: 'simplified',
+  autoplay: false,
+  dailyNewGoal: DAILY_GOAL.usual,
+  studyHskLevel: null,
+};
+
+export const MAX_CHANGE_AGE_MS = 3650 * 24 * 60 * 60 * 1000;
+
+export const scriptSchema = z.enum(['simplified', 'traditional']);
+
+/** `ageMs` maps a setting's name to the time since it was changed, for offline changes. */
+export const settingsPatchSchema = z
+  .object({
+    contentWarnings: z.boolean(),
+    script: scriptSchema,
+    autoplay: z.boolean(),
+    dailyNewGoal: dailyNewGoalSchema,
+    studyHskLevel: z.int().min(1).max(7).nullable(),
+    ageMs: z.record(z.string(), z.number().min(0).max(MAX_CHANGE_AGE_MS)),
+  })
+  .partial();
