@@ -57,6 +57,17 @@ const formatNoteReference = note =>
       `The learner's sentence may break this rule. Likely correction: ${note.correction}`,
   ]);
 
+const formatReferences = ({notes, entries, previousNote}, script) => {
+  const texts = [
+    ...notes.map(formatNoteReference),
+    ...entries.map(entry => formatEntryReference(entry, script)),
+  ];
+  if (previousNote && !notes.some(({title}) => title === previousNote.title)) {
+    texts.push(formatNoteReference({...previousNote, correction: undefined}));
+  }
+  return texts;
+};
+
 /** Section tags inside `text` are neutralized, so user text cannot forge one. */
 const formatSection = (tag, text) =>
   text && `<${tag}>\n${text.replace(SECTION_TAG_START, '‹')}\n</${tag}>`;
@@ -100,12 +111,9 @@ export const buildTutorPrompt = (turn, tokenBudget) => {
   };
 
   const exchanges = reserveNewestExchanges(history.slice(-1));
-  const referenceTexts = [
-    ...references.notes.map(formatNoteReference),
-    ...references.entries.map(entry =>
-      formatEntryReference(entry, profile.script),
-    ),
-  ].filter(reserveTokens);
+  const referenceTexts = formatReferences(references, profile.script).filter(
+    reserveTokens,
+  );
   if (exchanges.length > 0) {
     exchanges.unshift(...reserveNewestExchanges(history.slice(0, -1)));
   }

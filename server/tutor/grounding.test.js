@@ -56,6 +56,7 @@ for (const [questions, expected] of [
   [['Is 他比我很高 right?'], 'Likely correction: 他比我高'],
   [['When do I use 被?', 'Why?'], '被 and the passive'],
   [['When do I use 被?', 'Why?', '再举几个例子'], '被 and the passive'],
+  [['不 or 没?', 'Why not the first one with 有?'], '**不 and 没**'],
   [['火锅', 'What does that mean?'], '火锅 [huǒguō]'],
 ]) {
   test(`the prompt for "${questions.join('", "')}" includes "${expected}"`, async () => {

@@ -8,6 +8,7 @@ const MAX_ENTRY_COUNT = 8;
 const DETAILED_ENTRY_COUNT = 3;
 const SEARCH_RESULT_COUNT = 2;
 const MAX_SENSE_COUNT = 5;
+const EXCERPT_PART_LENGTH = 150;
 
 // Hanzi followed by the intended reading: 行 (háng).
 const SPELLING_WITH_READING =
@@ -54,7 +55,7 @@ const findMentionedWords = async (dictionary, text) => {
     const [wholeMatches] = await dictionary.match([run]);
     const spellings =
       wholeMatches.length > 0 ? [run] : extractMentionedWords(run);
-    for (const matches of await dictionary.match(spellings)) {
+    for (const matches of await dictionary.match([...new Set(spellings)])) {
       words.push(
         matches.find(word => word.pinyin === readings.get(run)) ?? matches[0],
       );
@@ -97,12 +98,14 @@ const isFirstOfSpelling = (word, index, words) =>
 
 /** `isMentioned` is true for a word that the text asks about, not merely uses. */
 const findEntries = async (dictionary, sentence) => {
+  const searchResults = await searchQuotedTerm(dictionary, sentence.simplified);
   const mentionedWords = [
-    ...(await searchQuotedTerm(dictionary, sentence.simplified)),
+    ...searchResults.slice(0, 1),
     ...(await findMentionedWords(dictionary, sentence.simplified)),
   ].map(word => ({...word, isMentioned: true}));
   const words = [
     ...mentionedWords,
+    ...searchResults,
     ...(await findSentenceWords(dictionary, sentence.tokens)),
   ]
     .filter(isFirstOfSpelling)
@@ -116,7 +119,14 @@ const findEntries = async (dictionary, sentence) => {
   );
 };
 
-const findTextReferences = async (dictionary, text) => {
+/** Lookups are synchronous, so only the start and end of a long text are used. */
+const createExcerpt = text =>
+  text.length > 2 * EXCERPT_PART_LENGTH
+    ? `${text.slice(0, EXCERPT_PART_LENGTH)}\n${text.slice(-EXCERPT_PART_LENGTH)}`
+    : text;
+
+const findTextReferences = async (dictionary, fullText) => {
+  const text = createExcerpt(fullText);
   const [sentence] =
     (await dictionary.annotate([text]).catch(ignoreMissingPack)) ?? [];
   const simplifiedText = sentence?.simplified ?? text;
@@ -127,24 +137,42 @@ const findTextReferences = async (dictionary, text) => {
   };
 };
 
+/** Returns the references of the first of `questions` that has any, with its index. */
+const findLatestTopic = async (dictionary, questions) => {
+  for (const [index, question] of questions.entries()) {
+    if (isChineseFollowUp(question)) continue;
+    const references = await findTextReferences(dictionary, question);
+    if (references.entries.length + references.notes.length > 0) {
+      return {index, references};
+    }
+  }
+  return {
+    index: questions.length,
+    references: {simplifiedText: '', entries: [], notes: []},
+  };
+};
+
 /**
  * Returns the dictionary `entries` and grammar `notes` for the first of `questions`
  * (newest first) that has any, so "Why?" is grounded like the question before it;
  * `isInherited` is then true. The conversation's `about` word is always included.
+ * `previousNote` is the best note of the preceding topic.
  */
 export const findReferences = async (dictionary, questions, about) => {
-  for (const [index, question] of questions.entries()) {
-    if (isChineseFollowUp(question)) continue;
-    let references = await findTextReferences(dictionary, question);
-    if (references.entries.length + references.notes.length === 0) continue;
-    if (about) {
-      references = await findTextReferences(
+  const topic = await findLatestTopic(dictionary, questions);
+  const previousTopic = await findLatestTopic(
+    dictionary,
+    questions.slice(topic.index + 1),
+  );
+  const references = about
+    ? await findTextReferences(
         dictionary,
-        `${question}\n${about}`,
-      );
-    }
-    return {...references, isInherited: index > 0};
-  }
-  const references = await findTextReferences(dictionary, about ?? '');
-  return {...references, isInherited: true};
+        `${topic.references.simplifiedText}\n${about}`,
+      )
+    : topic.references;
+  return {
+    ...references,
+    previousNote: previousTopic.references.notes[0],
+    isInherited: topic.index > 0,
+  };
 };

@@ -14,7 +14,7 @@ export const ASPECT_NOTES = [
     title: '了 at the end of a sentence',
     words: ['了'],
     topic: /\ble\b|change of state|no longer|anymore/,
-    pattern: /(?<!太.{1,2})了吗?(?![一-鿿])/,
+    pattern: /(?<=[一-鿿])(?<!太.{1,2})了吗?(?![一-鿿])/,
     text: 'At the end of a sentence, 了 reports a new situation: something is so now that was not before. 不…了 means "no longer".',
     examples: [
       '天黑**了**。 It has got dark.',

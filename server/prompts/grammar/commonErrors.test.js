@@ -68,6 +68,7 @@ test('no example of a note is corrected', () => {
 for (const sentence of [
   '这本书不有趣。',
   '他是第二个。',
+  '大千世界，无奇不有。',
   '我有一个书包。',
   '你知道他是谁吗？',
   '他是很聪明，可是不努力。',

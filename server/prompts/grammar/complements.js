@@ -23,7 +23,7 @@ export const COMPLEMENT_NOTES = [
   },
   {
     title: 'Result complements',
-    words: ['完', '到', '懂', '见', '看见', '听懂', '找到'],
+    words: ['完', '看见', '听懂', '找到'],
     topic: /result(ative)?\b|complements?\b|结果|补语/,
     pattern: /[吃做看写]完|[听看]懂|[找买]到/,
     text: 'A second word after the verb gives its outcome: 完 finished, 到 reached, 懂 understood, 见 perceived, 错 wrongly. Nothing comes between the two. Negate with 没.',

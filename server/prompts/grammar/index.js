@@ -42,8 +42,9 @@ export const extractMentionedWords = question =>
       /^[的得地了着过]{2,}$/.test(word) ? [word, ...word] : word,
     );
 
+/** An ASCII "?" after English words, as in "Can I say 我很好?", is not the sentence's. */
 export const extractChineseSentences = text =>
-  text.match(CHINESE_SENTENCE) ?? [];
+  text.replace(/([a-z][^?a-z]*)\?/gi, '$1 ').match(CHINESE_SENTENCE) ?? [];
 
 /**
  * Returns the notes relevant to `question` (in simplified characters), best first.

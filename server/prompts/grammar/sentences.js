@@ -84,7 +84,8 @@ export const SENTENCE_NOTES = [
   {
     title: '吧, 呢 and 啊',
     words: ['吧', '呢', '啊'],
-    topic: /\b(ba|ne)\b|(final|modal) particle|suggestion|语气词/,
+    topic:
+      /\b(ba|ne)\b(?! (sentence|construction|structure))|(final|modal) particle|suggestion|语气词/,
     text: '吧 makes a suggestion or checks a guess. 呢 asks "and what about…?" or "where is…?". 啊 adds warmth or surprise.',
     examples: [
       '我们走**吧**。 Let us go.',
