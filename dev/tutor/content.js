@@ -33,7 +33,7 @@ export const ENGLISH_STRINGS = {
   quizQuestion: 'Say this in Chinese:',
   quizCorrect: 'That is it. Well done!',
   quizDifferent: 'Here is one way to say it. There can be others:',
-  help: 'I have nothing on that, but I can explain words and grammar, and check for common mistakes. Try one of these:\n\n- What does 麻烦 mean?\n- How do I say "umbrella"?\n- What is the difference between 会 and 能?\n- Is 我不有钱 correct?',
+  help: 'I have nothing more on that, but I can explain words and grammar, and check for common mistakes. Try one of these:\n\n- What does 麻烦 mean?\n- How do I say "umbrella"?\n- What is the difference between 会 and 能?\n- Is 我不有钱 correct?',
   formatMeasureWords: (word, measureWords) =>
     `${word} is counted with ${measureWords.join(' or ')}.`,
   formatMostCommon: word => `${word} is the one you will meet most often.`,

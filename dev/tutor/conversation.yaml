@@ -56,3 +56,55 @@ smallTalk:
     response: 再见，下次再聊！ Goodbye, talk next time!
   - pattern: ^(老师)?([你您]好|早上好|老师好)[。！!]?$|^(hello|hi|hey)( there)?[.! ]*$
     response: 你好！你今天想学什么？ Hello! What would you like to learn today?
+  - pattern: ^(我也?很好|还不错|还行)(，谢谢)?[。！]?$
+    response: 那太好了！你今天做了什么？ That is great! What did you do today?
+
+# Short lessons for English questions that match no grammar note and no entry.
+lessons:
+  - pattern: \btones?\b|pronunciation
+    text: Mandarin has four tones. The first is high and level, the second rises, the third stays low, and the fourth falls sharply. Some syllables are light and toneless. Play these and copy them.
+    examples:
+      - 妈，麻，马，骂。 Mother, hemp, horse, to scold.
+      - 我要买，不要卖。 I want to buy, not to sell.
+  - pattern: \bcount(ing)?\b|\bnumbers\b
+    text: Learn one to ten, and the rest is built from them. Eleven is "ten one", twenty is "two ten", and a hundred is 一百.
+    examples:
+      - 一，二，三，四，五。 One, two, three, four, five.
+      - 六，七，八，九，十。 Six, seven, eight, nine, ten.
+      - 我二十五岁。 I am twenty-five years old.
+  - pattern: (tell(ing)?|ask) (the )?time|what time
+    text: Say the hour with 点, then the minutes with 分. Half past is 半. The part of the day comes first.
+    examples:
+      - 现在三点半。 It is half past three.
+      - 我早上八点十分出门。 I leave home at ten past eight in the morning.
+  - pattern: \bdates?\b|days of the week|\bmonths\b
+    text: Months and weekdays are numbered. Dates run from large to small, so year, month, day. Sunday is 星期天.
+    examples:
+      - 今天星期一。 Today is Monday.
+      - 我的生日是五月三号。 My birthday is on the third of May.
+  - pattern: order(ing)? (food|a meal|at|in)|(at|in) (a|the) restaurant
+    text: Point at the menu and say 我要. These will get you through a meal.
+    examples:
+      - 服务员，我们点菜。 Waiter, we are ready to order.
+      - 我要一碗牛肉面。 I will have a bowl of beef noodles.
+      - 不要太辣。 Not too spicy, please.
+  - pattern: introduc(e|ing) (myself|yourself)|self.introduction
+    text: Give your name with 叫, and say where you are from with 是 and 人.
+    examples:
+      - 大家好，我叫小明。 Hello everyone, my name is Xiaoming.
+      - 我是英国人。 I am British.
+  - pattern: ask(ing)? (for directions|the way)
+    text: Start with 请问, name the place, and add 怎么走.
+    examples:
+      - 请问，地铁站怎么走？ Excuse me, how do I get to the metro station?
+      - 一直走，然后往左拐。 Go straight on, and then turn left.
+  - pattern: (learn|remember|memori[sz]e) (chinese )?(characters|hanzi)|\bradicals?\b
+    text: Most characters have one part that hints at the meaning and one that hints at the sound. In 妈, 女 means woman and 马 gives the sound. Learn each character inside a word.
+    examples:
+      - 妈妈骑马吗？ Does Mum ride a horse?
+  - pattern: teach me|where (do|should) i (start|begin)|beginner|basic phrases
+    text: Start with whole sentences that you can use today. Play each one, and star it to review it later.
+    examples:
+      - 这是什么？ What is this?
+      - 这个用中文怎么说？ How do you say this in Chinese?
+      - 我还不太会说中文。 I cannot speak much Chinese yet.

@@ -11,10 +11,14 @@ export const parseExample = line => {
 
 export const formatQuote = ({chinese, english}) => `> ${chinese}\n> ${english}`;
 
-export const listEntryExamples = ({simplified, examples = []}) =>
-  examples.map(example => ({
-    chinese: example.simplified.replace(simplified, `**${simplified}**`),
-    english: example.en,
+export const listEntryExamples = ({id, examples = []}) =>
+  examples.map(({tokens, en}) => ({
+    chinese: tokens
+      .map(({entryId, simplified}) =>
+        entryId === id ? `**${simplified}**` : simplified,
+      )
+      .join(''),
+    english: en,
   }));
 
 const listNoteExamples = note =>

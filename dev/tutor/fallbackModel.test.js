@@ -46,11 +46,16 @@ for (const [questions, expected] of [
   [['When do I use 把?', 'Quiz me'], /in Chinese:\n\n\*\*I have finished/],
   [['When do I use 把?', 'Quiz me', '我把作业做完了'], /Well done/],
   [['When do I use 把?', 'Quiz me', "I don't know"], /作业做完了/],
+  [['What are the four tones?'], /high and level/],
+  [['What is the difference between kafei and huoguo?'], /咖啡.*火锅/s],
+  [['不 or 没?', 'Why not the first one with 有?'], /有 always takes 没/],
+  [['Can I say 我有二个哥哥?'], /> 我有两个哥哥\n/],
+  [['When do I use 把?', 'panda', 'Is it formal?'], /熊猫/],
   [['Hello!'], /你好/],
-  [['Who won the cup last year?'], /I have nothing on that/],
+  [['Who won the cup last year?'], /I have nothing more on that/],
   [
     ['When do I use 把?', 'Who won the cup last year?'],
-    /I have nothing on that/,
+    /I have nothing more on that/,
   ],
 ]) {
   test(`replies to "${questions.join('", "')}"`, async () => {
@@ -61,7 +66,7 @@ for (const [questions, expected] of [
 test('a question without a topic is answered about the entry', async () => {
   assert.match(
     await generateLastReply(['Is it formal?'], '火锅 (huǒguō)'),
-    /火锅.*not marked as slang/s,
+    /火锅.*not tag it as slang/s,
   );
 });
 

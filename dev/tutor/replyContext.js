@@ -6,13 +6,14 @@ import {
   extractSearchTerm,
   findReferences,
 } from '../../server/tutor/references.js';
-import {CHINESE_STRINGS, ENGLISH_STRINGS} from './content.js';
+import {CHINESE_STRINGS, CONVERSATION, ENGLISH_STRINGS} from './content.js';
 import {extractQuizPrompt} from './quiz.js';
 
 const MAX_NOTE_COUNT = 2;
 const MAX_ENTRY_COUNT = 3;
 const MIN_SENTENCE_LENGTH = 3;
 
+const DEFINED_WORD = /^\*\*.+\)(?= means:)/gm;
 const SKIPS_QUIZ_QUESTION =
   /^(i )?(don['’]?t|do not) know|no idea|give up|^skip|(the|show) answer/i;
 const ASKS_ABOUT_WORDS =
@@ -31,6 +32,25 @@ const isQuizAnswer = (question, previousReply) => {
   );
 };
 
+/**
+ * Returns the texts that define the topic, newest first. Quiz answers are skipped, an
+ * English lookup is replaced by the words that it found, and a lesson ends the list.
+ */
+const listTopicQuestions = (questions, replies) => {
+  const texts = [];
+  for (const [index, question] of questions.entries()) {
+    if (isQuizAnswer(question, replies[index])) continue;
+    const reply = replies[index - 1] ?? '';
+    if (CONVERSATION.lessons.some(({text}) => reply.startsWith(text))) break;
+    const definedWords = reply.match(DEFINED_WORD);
+    const isEnglishLookup = definedWords && !hasHanzi(question);
+    texts.push(
+      isEnglishLookup ? definedWords.join(' ').replaceAll('*', '') : question,
+    );
+  }
+  return texts;
+};
+
 /** Prefers violated rules, then one note for each word that the question mentions. */
 const selectNotes = notes => {
   const violatedNotes = notes.filter(note => note.correction);
@@ -45,6 +65,11 @@ const selectNotes = notes => {
       index,
   );
 };
+
+/** The note on 得 (de) does not explain 得 (děi). */
+const isSecondaryReading = entry =>
+  entry?.isMentioned &&
+  entry.otherReadings.some(other => other.frequencyRank < entry.frequencyRank);
 
 /** Returns the longest Chinese text in the question that is not a single entry. */
 const findSentence = ({simplifiedText, entries}) =>
@@ -66,10 +91,8 @@ export const buildReplyContext = async (
   {about, questions, replies},
 ) => {
   const [{simplified: question}] = await dictionary.annotate([questions[0]]);
-  const topicQuestions = questions.filter(
-    (text, index) => !isQuizAnswer(text, replies[index]),
-  );
-  const [topicQuestion] = topicQuestions;
+  const topicQuestions = listTopicQuestions(questions, replies);
+  const [topicQuestion = ''] = topicQuestions;
   const hasOtherTopic =
     hasHanzi(topicQuestion) &&
     !topicQuestion.includes(about?.split(' ')[0]) &&
@@ -98,7 +121,12 @@ export const buildReplyContext = async (
     isFollowUp: references.isInherited,
     searchTerm: extractSearchTerm(question),
     sentence: findSentence(references),
-    notes: selectNotes(references.notes),
+    notes:
+      about && isSecondaryReading(entries[0])
+        ? []
+        : selectNotes(references.notes),
+    usedNotes: references.notes.filter(note => !note.isMentioned),
+    previousNote: references.previousNote,
     entries: entries.slice(0, MAX_ENTRY_COUNT),
   };
 };

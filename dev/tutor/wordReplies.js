@@ -1,4 +1,5 @@
 import {loadEntryDetails} from '../../server/tutor/references.js';
+import {NOTE_SUPPLEMENTS} from './content.js';
 import {ALL_EXAMPLES, formatQuote, listEntryExamples} from './examples.js';
 
 const MAX_SIMILAR_WORD_COUNT = 4;
@@ -7,14 +8,14 @@ const MAX_LISTED_WORD_COUNT = 30;
 const MAX_SEARCHED_WORD_COUNT = 6;
 
 const REGISTER_DESCRIPTIONS = {
-  standard: 'It is not marked as slang or colloquial.',
+  standard: 'The dictionary does not tag it as slang or colloquial.',
   colloquial: 'It is colloquial, so it suits speech more than formal writing.',
   slang: 'It is slang, so keep it for casual talk.',
   internet: 'It is internet slang, so keep it for chats and casual talk.',
 };
 
 const STOP_WORDS = new Set(
-  'a an the to of is are am be do does did will would it at in on for please'.split(
+  'a an and vs the to of is are am be do does did will would it at in on for please'.split(
     ' ',
   ),
 );
@@ -24,8 +25,10 @@ const formatHeadword = word => `**${word.simplified}** (${word.pinyin})`;
 const formatWordList = words =>
   words.map(word => `- ${formatHeadword(word)}: ${word.gloss}`).join('\n');
 
-const formatDefinition = entry =>
-  `${formatHeadword(entry)} means: ${entry.meanings.join('; ')}.`;
+const formatDefinition = entry => {
+  const meanings = new Set(entry.meanings.flatMap(text => text.split('; ')));
+  return `${formatHeadword(entry)} means: ${[...meanings].join('; ')}.`;
+};
 
 export const formatMeasureWords = ({simplified, measureWords = []}, strings) =>
   measureWords.length > 0 &&
@@ -39,7 +42,8 @@ const formatUsage = (entry, question) => {
     entry.register !== 'standard' ||
     /formal|polite|rude|slang|casual/i.test(question);
   return [
-    entry.hskLevel && `It is an HSK ${entry.hskLevel} word.`,
+    entry.hskLevel &&
+      `It is an HSK ${entry.hskLevel === 7 ? '7–9' : entry.hskLevel} word.`,
     isRegisterRelevant && REGISTER_DESCRIPTIONS[entry.register],
     entry.sensitive && 'It can offend.',
   ]
@@ -92,13 +96,17 @@ export const composeSimilarWords = async ({dictionary, entries, strings}) => {
   return [formatDefinition(entry), strings.similarWords, formatWordList(words)];
 };
 
-export const composeBreakdown = async ({dictionary, sentence, strings}) => {
+export const composeBreakdown = async context => {
+  const {dictionary, sentence, usedNotes, isChinese, strings} = context;
   const [{tokens}] = await dictionary.annotate([sentence]);
   const wordsById = new Map(
     tokens.filter(token => token.entryId).map(token => [token.entryId, token]),
   );
   const words = [...wordsById.values()].slice(0, MAX_LISTED_WORD_COUNT);
-  return [strings.wordByWord, `> ${sentence}`, formatWordList(words)];
+  const hints = isChinese
+    ? []
+    : usedNotes.map(note => NOTE_SUPPLEMENTS[note.title].summary);
+  return [strings.wordByWord, `> ${sentence}`, formatWordList(words), ...hints];
 };
 
 const searchEachWord = async (dictionary, text) => {
@@ -113,11 +121,23 @@ const searchEachWord = async (dictionary, text) => {
   return words;
 };
 
+/** Compares the best entry for each English or pinyin word of `text`. */
+export const composeTermComparison = async (context, text) => {
+  const {dictionary, strings} = context;
+  const words = await searchEachWord(dictionary, text);
+  if (words.length === 0) return [strings.help];
+  const wordsById = new Map(words.map(word => [word.id, word]));
+  const entries = await Promise.all(
+    [...wordsById.values()].map(word => loadEntryDetails(dictionary, word)),
+  );
+  return composeWordExplanation({...context, entries});
+};
+
 const composeSearchResults = async (context, [bestWord, ...otherWords]) => {
   const entry = await loadEntryDetails(context.dictionary, bestWord);
   const explanation = composeWordExplanation({...context, entries: [entry]});
   const alternatives = otherWords
-    .filter(word => !word.sensitive)
+    .filter(word => word.hskLevel)
     .slice(0, MAX_ALTERNATIVE_COUNT);
   if (alternatives.length === 0) return explanation;
   return [
