@@ -1,5 +1,5 @@
 import {createRecognizer} from '../handwriting/index.js';
-import {search} from '../search/index.js';
+import {searchEntries} from '../search/index.js';
 import {segment} from '../segmentation/index.js';
 import {readAudio} from '../speech/index.js';
 import {readCharacter} from './characters.js';
@@ -18,7 +18,11 @@ export const openDictionary = connection => {
     info: () => store.meta(),
 
     search: async query => {
-      const {rows, suggestions = [], segments} = await search(store, query);
+      const {
+        rows,
+        suggestions = [],
+        segments,
+      } = await searchEntries(store, query);
       return {
         kind: segments ? 'sentence' : 'words',
         results: rows.map(toWord),

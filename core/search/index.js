@@ -1,4 +1,4 @@
 export {MAX_RESULTS} from './indexFormat.js';
 export {matchesWord} from './matchesWord.js';
 export {cleanQuery} from './normalize.js';
-export {search} from './search.js';
+export {searchEntries} from './search.js';

@@ -20,10 +20,11 @@ const rankByFrequency = (postings, costOffset) =>
     .map(({rank}) => ({rank, cost: costOfRank(rank) + costOffset}))
     .sort(byCost);
 
-const addRarityCost = ({rank, cost}) => ({
-  rank,
-  cost: rank >= MIN_RARE_RANK ? cost + RARE_PINYIN_COST : cost,
-});
+const rankPinyinMatches = postings =>
+  rankByFrequency(postings, PINYIN_COST_OFFSET).map(({rank, cost}) => ({
+    rank,
+    cost: rank >= MIN_RARE_RANK ? cost + RARE_PINYIN_COST : cost,
+  }));
 
 /** Orders exact matches into lists, so that the first five rows hold the best of both. */
 const interleaveMatches = (pinyin, english, typed) => {
@@ -38,7 +39,7 @@ const interleaveMatches = (pinyin, english, typed) => {
   if (typed.hasTones) {
     return [pinyin, english];
   }
-  const pinyinLead = english[0].cost - addRarityCost(pinyin[0]).cost;
+  const pinyinLead = english[0].cost - pinyin[0].cost;
   const [first, second] =
     pinyinLead >= 0 ? [pinyin, english] : [english, pinyin];
   const firstFive =
@@ -101,16 +102,13 @@ export const searchLatin = async (store, query) => {
   const mergeRanks = (exact, completions) =>
     firstRanks([
       ...interleaveMatches(exact, written.exact, typed),
-      [...completions.map(addRarityCost), ...written.partial].sort(byCost),
+      [...completions, ...written.partial].sort(byCost),
     ]);
 
-  const exact = rankByFrequency(getPostings(pinyinKey), PINYIN_COST_OFFSET);
+  const exact = rankPinyinMatches(getPostings(pinyinKey));
   const completions =
     exact.length < MAX_RESULTS
-      ? rankByFrequency(
-          getPostings(KEY.completions(pinyinKey)),
-          PINYIN_COST_OFFSET,
-        )
+      ? rankPinyinMatches(getPostings(KEY.completions(pinyinKey)))
       : [];
 
   // A typed tone or break can move any pinyin candidate to the top, so all their rows are read.

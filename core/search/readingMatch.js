@@ -16,15 +16,29 @@ const COSTS = {
 /** From this cost on, something that was typed does not fit the reading. */
 export const MISMATCH_COST = COSTS.wrongTone;
 
-const isToneAsSpoken = (typedTone, {letters, tone}, next) =>
-  (tone === 3 && typedTone === 2 && (next.tone === 3 || next.tone === 5)) ||
-  (letters === 'bu' &&
-    tone + typedTone === 6 &&
-    tone % 2 === 0 &&
-    next.tone >= 4) ||
-  (letters === 'yi' && tone === 1 && typedTone === (next.tone >= 4 ? 2 : 4));
+const hasCharacterAt = (word, index, character) =>
+  [word.simplified, word.traditional].some(
+    spelling => spelling.match(/[\p{L}\p{N}]/gu)?.[index] === character,
+  );
 
-const toneCost = (typedTone, syllables, index) => {
+/** Returns whether tone sandhi turns `syllables[index]` of `word` into `typedTone`. */
+const isSandhiTone = (typedTone, syllables, index, word) => {
+  const {letters, tone} = syllables[index];
+  const next = syllables[index + (syllables[index + 1]?.isErhua ? 2 : 1)];
+  if (!next) {
+    return false;
+  }
+  const isBeforeFallingTone = next.tone >= 4;
+  if (letters === 'bu' && hasCharacterAt(word, index, '不')) {
+    return isBeforeFallingTone && (typedTone === 2 || typedTone === 4);
+  }
+  if (letters === 'yi' && hasCharacterAt(word, index, '一')) {
+    return typedTone === (isBeforeFallingTone ? 2 : 4);
+  }
+  return tone === 3 && typedTone === 2 && (next.tone === 3 || next.tone === 5);
+};
+
+const computeToneCost = (typedTone, syllables, index, word) => {
   const {tone} = syllables[index];
   if (typedTone === tone || tone === 0) {
     return 0;
@@ -32,9 +46,8 @@ const toneCost = (typedTone, syllables, index) => {
   if (typedTone === 0) {
     return tone === 5 ? 0 : COSTS.toneLeftOut;
   }
-  const next = syllables[index + (syllables[index + 1]?.isErhua ? 2 : 1)];
-  if (next && isToneAsSpoken(typedTone, syllables[index], next)) {
-    return next.tone === 5 ? COSTS.neutralTone : COSTS.toneAsSpoken;
+  if (isSandhiTone(typedTone, syllables, index, word)) {
+    return COSTS.toneAsSpoken;
   }
   return index > 0 && (tone === 5 || typedTone === 5)
     ? COSTS.neutralTone
@@ -48,11 +61,6 @@ const vowelCost = (typedUmlaut, {letters, hasUmlaut}) => {
   }
   return hasUmlaut ? COSTS.uForUmlaut : COSTS.wrongVowel;
 };
-
-const hasCharacterAt = (word, index, character) =>
-  [word.simplified, word.traditional].some(
-    spelling => spelling.match(/[\p{L}\p{N}]/gu)?.[index] === character,
-  );
 
 const costOfReading = ({units, hasTones}, reading, word) => {
   const syllables = syllablesOfReading(reading);
@@ -91,7 +99,7 @@ const costOfReading = ({units, hasTones}, reading, word) => {
     }
     cost += vowelCost(isUmlaut, syllable);
     if (hasTones && !(syllable.isErhua && index > 0)) {
-      cost += toneCost(tone, syllables, index);
+      cost += computeToneCost(tone, syllables, index, word);
     }
   }
   return at === units.length ? cost : null;

@@ -8,6 +8,8 @@ import {
   decodePostings,
   encodePosting,
 } from './indexFormat.js';
+import {MISMATCH_COST, readingCost} from './readingMatch.js';
+import {parseTypedPinyin} from './typedPinyin.js';
 
 const OPTIONS = {seed: 1, numRuns: 2000};
 
@@ -48,6 +50,25 @@ test('decodePostings reverses encodePosting', () => {
     OPTIONS,
   );
 });
+
+const SANDHI_CASES = [
+  ['bu2dui4', '不对', 'bu4 dui4', true],
+  ['bu2dui4', '部队', 'bu4 dui4', false],
+  ['yi4sheng1', '一生', 'yi1 sheng1', true],
+  ['yi4sheng1', '医生', 'yi1 sheng1', false],
+  ['xiao2jie3', '小姐', 'xiao3 jie5', true],
+  ['lao2shi1', '老师', 'lao3 shi1', false],
+];
+
+for (const [query, simplified, reading, expected] of SANDHI_CASES) {
+  test(`${query} ${expected ? 'is' : 'is not'} a spoken form of ${simplified}`, () => {
+    const word = {simplified, traditional: simplified, reading};
+    assert.equal(
+      readingCost(parseTypedPinyin(query), word) < MISMATCH_COST,
+      expected,
+    );
+  });
+}
 
 const HOT_POT = {
   simplified: '火锅',

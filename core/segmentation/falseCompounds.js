@@ -15,6 +15,8 @@ const ENDS_WITH_COUNT =
 // These are words only after the given characters: 门把手, but 把手机.
 const REQUIRED_CONTEXTS = new Map([
   ['把手', /[门門的个個车車]$/],
+  ['穿着', /的$/],
+  ['穿著', /的$/],
   ['才能', /[的有种種项項和乐樂术術]$/],
 ]);
 

@@ -75,6 +75,7 @@ export const READING_RULES = new Map(
       ['zhe5', otherwise],
     ],
     过: [
+      ['guo5', after('去 来 学 想 喜欢')],
       [
         'guo4',
         any(
@@ -188,6 +189,12 @@ export const READING_RULES = new Map(
     处: [
       ['chu3', before('在 得')],
       ['chu4', otherwise],
+    ],
+    儿: [
+      [
+        'r5',
+        all(not(startsClause), not(afterCount), not(after('我 的 小 有 生'))),
+      ],
     ],
     卷: [['juan4', afterCount]],
     扇: [['shan4', afterCount]],

@@ -6,6 +6,7 @@ export const COSTS = {
   perHskLevel: 1.2,
   outsideHsk: 11,
   singleCharacter: 3,
+  perMissingCharacter: 8,
   laterSense: 5,
   laterClause: 2,
   label: 3,
@@ -14,7 +15,7 @@ export const COSTS = {
   fullTranslationShare: -36,
   maxUnattested: 20,
   unlisted: 9,
-  alias: 7,
+  alias: 9,
   singular: 6,
   personalName: 25,
   perOtherWord: 3,
@@ -46,6 +47,12 @@ export const computeEntryCost = ({frequencyRank, hskLevel, kind, simplified}) =>
   (hskLevel ? hskLevel * COSTS.perHskLevel : COSTS.outsideHsk) +
   KIND_COSTS[kind] +
   (simplified.length === 1 ? COSTS.singleCharacter : 0);
+
+/** An English phrase rarely has more words than its translation has characters ("too much" is not 太). */
+export const computeLengthCost = ({simplified}, {phrase, isVerb}) => {
+  const missingCount = phrase.split(' ').length - simplified.length;
+  return isVerb ? 0 : COSTS.perMissingCharacter * Math.max(0, missingCount);
+};
 
 const computeLabelCost = labels => {
   if (labels.some(label => UNUSUAL_LABEL.test(label))) {

@@ -11,6 +11,7 @@ import {
   COSTS,
   computeEntryCost,
   computeEvidenceCost,
+  computeLengthCost,
   computeMeaningCost,
   computeMentionCost,
 } from './englishCosts.js';
@@ -20,7 +21,7 @@ import {
   extractNoteWords,
 } from './meanings.js';
 import {appendToList, packPosting} from './postingLists.js';
-import {learnTranslations} from './translations.js';
+import {learnTranslations, listSentenceRanks} from './translations.js';
 
 const isShortPhrase = ({words}) => words.length <= LONGEST_PHRASE;
 
@@ -66,8 +67,6 @@ const listSingularCandidates = (entry, candidates, knownPhrases) =>
 /** The aliases of an ambiguous headword may belong to another reading, so they need evidence. */
 const listAliasCandidates = (aliases, {isAmbiguous, countSentences}) =>
   aliases
-    .flatMap(extractDefinitionMeanings)
-    .filter(isShortPhrase)
     .filter(({phrase}) => !isAmbiguous || countSentences(phrase).withBoth > 0)
     .map(meaning => toCandidate(meaning, COSTS.alias));
 
@@ -89,11 +88,12 @@ const indexCandidates = (lists, entry, candidates, countSentences) => {
   for (const {phrase, isVerb, cost} of candidates) {
     const letters = phrase.replaceAll(' ', '');
     if (!isStraySymbol(entry, letters)) {
+      const lengthCost = computeLengthCost(entry, {phrase, isVerb});
       const evidenceCost = computeEvidenceCost(countSentences(phrase));
       appendToList(
         lists,
         KEY.meaning(letters, isVerb),
-        createPosting(entry, cost + evidenceCost),
+        createPosting(entry, cost + evidenceCost + lengthCost),
       );
     }
   }
@@ -129,14 +129,23 @@ export const buildEnglishLists = ({entries, sentences, supplements}) => {
   const phrasesByEntry = meaningsByEntry.map(meanings =>
     meanings.filter(isShortPhrase).map(({phrase}) => phrase),
   );
-  const knownPhrases = new Set(phrasesByEntry.flat());
-  const getEvidence = learnTranslations(sentences, {
+  const getAliases = createAliasLookup(supplements);
+  const aliasesByEntry = entries.map(entry =>
+    getAliases(entry).flatMap(extractDefinitionMeanings).filter(isShortPhrase),
+  );
+  const knownPhrases = new Set([
+    ...phrasesByEntry.flat(),
+    ...aliasesByEntry.flat().map(({phrase}) => phrase),
+  ]);
+  const entriesBySpelling = bySimplified(entries);
+  const translations = sentences.map(({en, tokens}) => ({
+    en,
+    ranks: listSentenceRanks(tokens, entriesBySpelling),
+  }));
+  const getEvidence = learnTranslations(translations, {
     knownPhrases,
     getListedPhrases: rank => phrasesByEntry[rank - 1],
   });
-
-  const getAliases = createAliasLookup(supplements);
-  const entriesBySpelling = bySimplified(entries);
 
   const meanings = new Map();
   const postingsByWord = new Map();
@@ -151,7 +160,10 @@ export const buildEnglishLists = ({entries, sentences, supplements}) => {
     const candidates = [
       ...listed,
       ...listSingularCandidates(entry, listed, knownPhrases),
-      ...listAliasCandidates(getAliases(entry), {isAmbiguous, countSentences}),
+      ...listAliasCandidates(aliasesByEntry[index], {
+        isAmbiguous,
+        countSentences,
+      }),
       ...listLearnedCandidates(entry, unlistedPhrases),
     ];
     indexCandidates(meanings, entry, candidates, countSentences);

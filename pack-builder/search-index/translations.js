@@ -14,25 +14,31 @@ const MIN_SHARE_OF_OCCURRENCES = 0.15;
 const FRAGMENT_SHARE = 0.8;
 
 const CLITIC = /['’](m|s|re|ll|ve|d)\b/g;
-const COUNTED_INFLECTIONS = new Set(['none', 'plural', 'verb']);
 
-const lemmaCache = new Map();
-
-const listLemmas = word => {
-  if (!lemmaCache.has(word)) {
-    const forms = listWordForms(word).filter(form =>
-      COUNTED_INFLECTIONS.has(form.inflection),
-    );
-    lemmaCache.set(
-      word,
-      forms.map(form => form.word),
-    );
-  }
-  return lemmaCache.get(word);
+/**
+ * Returns a function from a word to itself and its lemmas. A participle that is a
+ * meaning in its own right ("tired") is no evidence for its verb ("tire").
+ */
+const createLemmatizer = knownPhrases => {
+  const cache = new Map();
+  return word => {
+    if (!cache.has(word)) {
+      const isAdjective = word.endsWith('ed') && knownPhrases.has(word);
+      const inflections = isAdjective ? ['none'] : ['none', 'plural', 'verb'];
+      const forms = listWordForms(word).filter(form =>
+        inflections.includes(form.inflection),
+      );
+      cache.set(
+        word,
+        forms.map(form => form.word),
+      );
+    }
+    return cache.get(word);
+  };
 };
 
 /** Returns the n-grams of `english`, also with their first and last word lemmatized. */
-const listPhrases = english => {
+const listPhrases = (english, listLemmas) => {
   // "I'm" and "Tom's" also count for "I" and "Tom".
   const phrases = new Set(tokenizeEnglish(english.replace(CLITIC, '')));
   const {words} = parsePhrase(tokenizeEnglish(english));
@@ -47,6 +53,23 @@ const listPhrases = english => {
     }
   });
   return [...phrases];
+};
+
+/** Returns the ranks of the words of a sentence, and of the listed phrases that they form (多少钱). */
+export const listSentenceRanks = (tokens, entriesBySpelling) => {
+  const words = tokens.map(({entry}) => entry).filter(Boolean);
+  const ranks = words.map(word => word.frequencyRank);
+  words.forEach((word, start) => {
+    let spelling = word.simplified;
+    for (const nextWord of words.slice(start + 1, start + LONGEST_PHRASE)) {
+      spelling += nextWord.simplified;
+      const phraseEntry = entriesBySpelling.get(spelling)?.[0];
+      if (phraseEntry) {
+        ranks.push(phraseEntry.frequencyRank);
+      }
+    }
+  });
+  return unique(ranks);
 };
 
 const countItems = lists => {
@@ -73,14 +96,14 @@ const dropFragments = counts => {
  * Maps each rank to its occurrences: the `phrases` of the translation, and the
  * `unalignedPhrases`, which occur verbatim and are no word's listed meaning.
  */
-const groupOccurrences = (sentences, phraseLists, getListedPhrases) => {
+const groupOccurrences = (
+  sentences,
+  {phraseLists, getListedPhrases, listLemmas},
+) => {
   const occurrencesByRank = new Map();
-  sentences.forEach(({en, tokens}, index) => {
+  sentences.forEach(({en, ranks}, index) => {
     const phrases = phraseLists[index];
     const translation = ` ${parsePhrase(tokenizeEnglish(en)).words.join(' ')} `;
-    const ranks = unique(
-      tokens.flatMap(({entry}) => entry?.frequencyRank ?? []),
-    );
     const listedPhrases = new Set(ranks.flatMap(getListedPhrases));
     const unalignedPhrases = phrases.filter(
       phrase =>
@@ -101,8 +124,8 @@ const groupOccurrences = (sentences, phraseLists, getListedPhrases) => {
 };
 
 /**
- * Learns from translated `sentences` which words translators choose. Returns a
- * function from the rank of an entry to its evidence:
+ * Learns from `sentences` (`{en, ranks}`) which words translators choose. Returns
+ * a function from the rank of an entry to its evidence:
  * - `countSentences(phrase)`: the sentence counts `{withEntry, withPhrase, withBoth, total}`;
  * - `unlistedPhrases`: phrases that the entry translates although its senses lack
  *   them (回家 is also "go home").
@@ -111,15 +134,16 @@ export const learnTranslations = (
   sentences,
   {knownPhrases, getListedPhrases},
 ) => {
+  const listLemmas = createLemmatizer(knownPhrases);
   const phraseLists = sentences.map(({en}) =>
-    listPhrases(en).filter(phrase => knownPhrases.has(phrase)),
+    listPhrases(en, listLemmas).filter(phrase => knownPhrases.has(phrase)),
   );
   const phraseCounts = countItems(phraseLists);
-  const occurrencesByRank = groupOccurrences(
-    sentences,
+  const occurrencesByRank = groupOccurrences(sentences, {
     phraseLists,
     getListedPhrases,
-  );
+    listLemmas,
+  });
 
   return rank => {
     const occurrences = occurrencesByRank.get(rank) ?? [];

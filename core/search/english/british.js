@@ -13,13 +13,13 @@ const SPELLING_RULES = [
 ];
 
 const SPELLINGS = toPairs(`aeroplane:airplane ageing:aging aluminium:aluminum
-  axe:ax cheque:check chilli:chili cosy:cozy doughnut:donut draught:draft
+  axe:ax chilli:chili cosy:cozy doughnut:donut draught:draft
   enquire:inquire enquiry:inquiry enrol:enroll fulfil:fulfill gaol:jail grey:gray
   instalment:installment jewellery:jewelry judgement:judgment kerb:curb
   kilogramme:kilogram manoeuvre:maneuver maths:mathematics mould:mold
   moustache:mustache mum:mom mummy:mommy odour:odor omelette:omelet plough:plow
   practise:practice programme:program pyjamas:pajamas sceptical:skeptical
-  skilful:skillful speciality:specialty storey:story sulphur:sulfur
+  skilful:skillful speciality:specialty sulphur:sulfur
   whisky:whiskey woollen:woolen yoghurt:yogurt`);
 
 // Phrases are written without spaces, as in the index.
@@ -31,8 +31,8 @@ const VOCABULARY = toPairs(`aubergine:eggplant bin:trashcan biscuit:cookie
   lorry:truck mobile:cellphone motorway:expressway mum:mommy nappy:diaper
   pavement:sidewalk petrol:gasoline petrolstation:gasstation postcode:zipcode
   postman:mailman pram:babycarriage prawn:shrimp pub:bar pushchair:stroller
-  queue:lineup railway:railroad rubbish:garbage rucksack:backpack sweets:candy
-  takeaway:takeout tap:faucet telly:television torch:flashlight
+  queue:lineup railway:railroad rubbish:garbage rucksack:backpack
+  storey:floor tyre:tire sweets:candy takeaway:takeout tap:faucet telly:television torch:flashlight
   trainers:sneakers trousers:pants underground:subway wardrobe:closet zip:zipper`);
 
 /** A guess that may be no word ("promize"); such a key simply finds nothing. */

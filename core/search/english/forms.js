@@ -46,6 +46,10 @@ const ADVERB_RULES = [
   [/(...)ily$/, '$1y'],
 ];
 
+// Only adjectives of one syllable, or two that end in y, le, ow or er, take -er and -est.
+const isShortWord = word =>
+  /^[^aeiou]*[aeiouy]+[^aeiou]*(e|y|ow|er)?$/.test(word);
+
 const applyRules = (rules, word) =>
   rules
     .filter(([pattern]) => pattern.test(word))
@@ -69,7 +73,10 @@ export const listBaseForms = word => {
       ...applyRules(PLURAL_RULES, word),
     ]),
     ...toForms('verb', listStems(IRREGULAR_VERBS, /(ed|ing)$/)),
-    ...toForms('degree', listStems(IRREGULAR_DEGREES, /(er|est)$/)),
+    ...toForms(
+      'degree',
+      listStems(IRREGULAR_DEGREES, /(er|est)$/).filter(isShortWord),
+    ),
     ...toForms('adverb', applyRules(ADVERB_RULES, word)),
   ];
 };

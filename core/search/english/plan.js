@@ -10,21 +10,27 @@ import {
 
 // The cost of reaching a verb sense, or any other sense, from each form of the query.
 const FORM_COSTS = {
-  none: {verb: 0, other: 0},
-  infinitive: {verb: 0, other: 45},
+  none: {verb: 2, other: 0},
+  infinitive: {verb: 0, other: 60},
   noun: {verb: 45, other: 0},
   synonym: {verb: 6, other: 6},
-  british: {verb: 8, other: 5},
+  british: {verb: 30, other: 5},
   plural: {verb: 18, other: 12},
   verb: {verb: 14, other: 45},
   degree: {verb: 60, other: 28},
   adverb: {verb: 60, other: 28},
   predicate: {verb: 30, other: 30},
 };
-// These forms are guesses ("butter" is not "more but"), so a common word that
-// means the query as typed must precede them however frequent they are.
-const GUESSED_FORMS = new Set(['degree', 'adverb', 'predicate']);
-const MIN_GUESS_COST = 52;
+// A derived form follows the best non-verb sense of the query as typed, when that
+// sense costs at most this much: "left" is 左边 before 离开, and "butter" is not "more but".
+const MAX_OVERRIDING_COSTS = {
+  plural: 35,
+  verb: 35,
+  degree: 50,
+  adverb: 50,
+  predicate: 70,
+};
+const MENTION_INFLECTIONS = new Set(['none', 'plural', 'verb', 'synonym']);
 const COMPLETION_COST = 18;
 const MAX_QUERY_WORDS = 12;
 
@@ -72,16 +78,15 @@ const listPhraseForms = typedWords => {
 const listMeaningLookups = typedWords =>
   listPhraseForms(typedWords).flatMap(({letters, inflection}) => {
     const {verb, other} = FORM_COSTS[inflection];
-    const minCost = GUESSED_FORMS.has(inflection) ? MIN_GUESS_COST : 0;
     return [
-      {key: KEY.meaning(letters, false), extraCost: other, minCost},
-      {key: KEY.meaning(letters, true), extraCost: verb, minCost},
+      {key: KEY.meaning(letters, false), extraCost: other, inflection},
+      {key: KEY.meaning(letters, true), extraCost: verb, inflection},
     ];
   });
 
 const listMentionKeys = typedWord =>
   listWordForms(typedWord)
-    .filter(({inflection}) => !GUESSED_FORMS.has(inflection))
+    .filter(({inflection}) => MENTION_INFLECTIONS.has(inflection))
     .map(({word}) => KEY.mention(word));
 
 const adjustCosts = (postings, {extraCost, minCost = 0}) =>
@@ -115,15 +120,18 @@ export const planEnglish = query => {
   const {words} = parsePhrase(typedWords);
   const meaningLookups = listMeaningLookups(typedWords);
   const mentionKeyGroups = words.filter(isContentWord).map(listMentionKeys);
-  const completionKeys =
-    words.length > 0 ? [KEY.completions(KEY.meaning(words.join('')))] : [];
+  const typedKey = KEY.meaning(words.join(''), false);
+  const completionKeys = words.length > 0 ? [KEY.completions(typedKey)] : [];
 
   const rankMatches = getPostings => {
     // Array.concat is several times faster than flatMap on lists this long.
     const concatPostings = keys => [].concat(...keys.map(getPostings));
-    const exact = meaningLookups.flatMap(lookup =>
-      adjustCosts(getPostings(lookup.key), lookup),
-    );
+    const typedCost = getPostings(typedKey)[0]?.cost ?? Infinity;
+    const exact = meaningLookups.flatMap(({key, extraCost, inflection}) => {
+      const isOverridden = typedCost <= (MAX_OVERRIDING_COSTS[inflection] ?? 0);
+      const minCost = isOverridden ? typedCost + 1 : 0;
+      return adjustCosts(getPostings(key), {extraCost, minCost});
+    });
     const mentions = intersectPostings(mentionKeyGroups.map(concatPostings));
     const completions = adjustCosts(concatPostings(completionKeys), {
       extraCost: COMPLETION_COST,
