@@ -8,7 +8,11 @@ import {Touchable} from './Touchable.js';
 export const TextTabs = ({options, value, onChange, style}) => {
   const styles = useStyles();
   return (
-    <Row wrap role={onChange && 'tablist'} style={[styles.tabs, style]}>
+    <Row
+      wrap
+      gap={24}
+      role={onChange && 'tablist'}
+      style={[styles.tabs, style]}>
       {options.map(option => {
         const selected = option.value === value;
         const tabStyle = [styles.tab, selected && styles.selected];
@@ -37,7 +41,7 @@ export const TextTabs = ({options, value, onChange, style}) => {
 };
 
 const useStyles = makeStyles(colors => ({
-  tabs: {columnGap: 24, rowGap: 0},
+  tabs: {rowGap: 0},
   tab: {
     minHeight: size.target,
     minWidth: size.target,

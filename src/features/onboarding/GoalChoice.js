@@ -63,5 +63,5 @@ export const GoalChoice = ({goal, onChange}) => (
 const styles = StyleSheet.create({
   stepper: {justifyContent: 'center', paddingVertical: 10},
   figure: {flexShrink: 1},
-  pace: {flexGrow: 1, minWidth: 62, alignItems: 'center', paddingHorizontal: 4},
+  pace: {flexGrow: 1, minWidth: 62, alignItems: 'center', paddingHorizontal: 2},
 });

@@ -55,7 +55,7 @@ export const OnboardingScreen = () => {
       <Text variant="small" color="muted" center>
         {hadTrialBefore
           ? 'You had the free trial with an earlier account. You can subscribe, or restore a purchase.'
-          : 'Everything is included. No card is needed, and nothing is charged when it ends.'}
+          : 'No card is needed, and nothing is charged when the trial ends.'}
       </Text>
       <Button
         title={hadTrialBefore ? 'Finish' : `Start ${TRIAL_DAYS}-day free trial`}

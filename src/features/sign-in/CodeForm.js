@@ -77,14 +77,17 @@ export const CodeForm = ({recipient, onBack}) => {
           style={styles.link}
           onPress={onBack}
         />
-        <Button
-          kind="link"
-          title={resendWait ? `Resend in ${resendWait}` : 'Resend code'}
-          busy={resending.isPending}
-          disabled={Boolean(resendWait)}
-          style={styles.link}
-          onPress={() => resending.send()}
-        />
+        {resendWait ? (
+          <Text color="muted">Resend in {resendWait}</Text>
+        ) : (
+          <Button
+            kind="link"
+            title="Resend code"
+            busy={resending.isPending}
+            style={styles.link}
+            onPress={() => resending.send()}
+          />
+        )}
       </Row>
     </>
   );

@@ -1,3 +1,5 @@
+import {useIsFocused} from '@react-navigation/native';
+import {StatusBar} from 'expo-status-bar';
 import {useRef, useState} from 'react';
 import {Screen} from '../../components/index.js';
 import {SheetPage} from '../../components/SheetPage.js';
@@ -7,6 +9,7 @@ import {IdentifierForm} from './IdentifierForm.js';
 
 export const WelcomeScreen = () => {
   const page = useRef(null);
+  const isFocused = useIsFocused();
   const [recipient, setRecipient] = useState(null);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -19,6 +22,8 @@ export const WelcomeScreen = () => {
 
   return (
     <Screen fill="sky">
+      {/* The sky background is light in both color schemes. */}
+      {isFocused && <StatusBar style="dark" />}
       <SheetPage
         ref={page}
         intro={<Brand />}

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {
   BackHeader,
   Card,
@@ -5,15 +6,25 @@ import {
   Screen,
   ScrollBody,
 } from '../../components/index.js';
-import {StyleSheet} from 'react-native';
 import {Benefits} from './Benefits.js';
 import {Checking} from './Checking.js';
 import {PlanActions} from './PlanActions.js';
 import {useAccess} from './state/store.js';
 import {StatusCard} from './StatusCard.js';
+import {useIsShortWindow} from './useIsShortWindow.js';
 
 export const SubscriptionScreen = () => {
   const access = useAccess();
+  const isShortWindow = useIsShortWindow();
+  const benefitsCard = (
+    <Card>
+      <Heading
+        title={access.hasAccess ? 'Included' : 'With a subscription'}
+        twin="权益"
+      />
+      <Benefits />
+    </Card>
+  );
   return (
     <Screen>
       <BackHeader title="Subscription" twin="订阅" />
@@ -22,14 +33,9 @@ export const SubscriptionScreen = () => {
       ) : (
         <ScrollBody style={styles.body}>
           <StatusCard access={access} />
-          <Card>
-            <Heading
-              title={access.hasAccess ? 'Included' : 'With a subscription'}
-              twin="权益"
-            />
-            <Benefits />
-          </Card>
+          {!isShortWindow && benefitsCard}
           <PlanActions access={access} />
+          {isShortWindow && benefitsCard}
         </ScrollBody>
       )}
     </Screen>

@@ -21,7 +21,7 @@ const describeAccess = ({hasAccess, plan, hadTrialBefore}) => {
     : 'Your trial has ended.';
 };
 
-export const Pitch = ({feature}) => {
+export const Pitch = ({feature, isCompact}) => {
   const sentences = [
     describeAccess(useAccess()),
     feature === 'entry' && `Your last ${FREE_ENTRIES} entries stay open.`,
@@ -30,8 +30,12 @@ export const Pitch = ({feature}) => {
   return (
     <>
       <Row gap={14}>
-        <BeanMark size={56} />
-        <Text role="heading" variant="title" bold style={styles.title}>
+        <BeanMark size={isCompact ? 44 : 56} />
+        <Text
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          bold
+          style={styles.title}>
           {TITLES[feature] ?? 'Keep your Mandarin growing'}
         </Text>
       </Row>

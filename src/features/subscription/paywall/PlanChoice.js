@@ -25,7 +25,7 @@ const Plan = ({plan, saving, ...props}) => {
 };
 
 export const PlanChoice = ({plans, chosenId, onChange}) => (
-  <Row wrap role="radiogroup" aria-label="Plan" style={styles.plans}>
+  <Row wrap gap={8} role="radiogroup" aria-label="Plan" style={styles.plans}>
     {[...plans]
       .sort((a, b) => b.price - a.price)
       .map(plan => (
@@ -42,6 +42,6 @@ export const PlanChoice = ({plans, chosenId, onChange}) => (
 
 const styles = StyleSheet.create({
   plans: {alignItems: 'stretch'},
-  plan: {flexGrow: 1},
+  plan: {flexGrow: 1, paddingHorizontal: 10},
   title: {minHeight: 24, justifyContent: 'space-between'},
 });
