@@ -3,15 +3,30 @@ import {KNOWN_INTERVAL_DAYS, streakOf} from '../../../core/progress/index.js';
 import {recordOf} from './rows.js';
 
 const STUDIED_DAYS = 'study_days WHERE user_id = ? AND reviewCount > 0';
-const COUNT_CARDS =
-  'SELECT count(*) AS count FROM cards WHERE user_id = ? AND deleted = 0';
+
+// One JSON string crosses from the database thread faster than one row per day.
+const SELECT_DAYS = `
+  SELECT json_group_array(json_object(
+    'date', date,
+    'newCount', newCount,
+    'reviewCount', reviewCount,
+    'correctRate', correctRate,
+    'startedCount', coalesce(details ->> 'startedCount', newCount),
+    'knownChange', coalesce(details ->> 'knownChange', 0)
+  ) ORDER BY date) AS days
+  FROM ${STUDIED_DAYS}`;
+
+const SELECT_COUNTS = `
+  SELECT
+    count(*) FILTER (WHERE intervalDays >= ${KNOWN_INTERVAL_DAYS}) AS knownCount,
+    count(*) FILTER (WHERE intervalDays < ${KNOWN_INTERVAL_DAYS} AND NOT suspended) AS learningCount,
+    (SELECT count(*) FROM stars WHERE user_id = ? AND deleted = 0) AS starCount
+  FROM cards INDEXED BY cards_by_interval WHERE user_id = ? AND deleted = 0`;
 
 const STRENGTH_DAYS = 30;
 
 /** What Me reads of one account. It reads days and cards, never the logs. */
 export const progressReads = (connection, userId) => {
-  const count = async sql => (await connection.get(sql, [userId])).count;
-
   const latestDays = async limit => {
     const rows = await connection.all(
       `SELECT date, details FROM ${STUDIED_DAYS} AND details IS NOT NULL
@@ -22,36 +37,19 @@ export const progressReads = (connection, userId) => {
   };
 
   /** The days with a review, oldest first. */
-  const days = () =>
-    connection.all(
-      `SELECT date, newCount, reviewCount, correctRate,
-         coalesce(details ->> 'startedCount', newCount) AS startedCount,
-         coalesce(details ->> 'knownChange', 0) AS knownChange
-       FROM ${STUDIED_DAYS} ORDER BY date`,
-      [userId],
-    );
+  const readDays = async () => {
+    const row = await connection.get(SELECT_DAYS, [userId]);
+    return JSON.parse(row.days);
+  };
 
   return {
-    days,
+    days: readDays,
 
     standing: async today => {
-      const studied = await days();
-      const dates = studied.map(day => day.date);
-      return {
-        today,
-        days: studied,
-        dates,
-        streak: streakOf(dates, today),
-        knownCount: await count(
-          `${COUNT_CARDS} AND intervalDays >= ${KNOWN_INTERVAL_DAYS}`,
-        ),
-        learningCount: await count(
-          `${COUNT_CARDS} AND intervalDays < ${KNOWN_INTERVAL_DAYS} AND NOT suspended`,
-        ),
-        starCount: await count(
-          'SELECT count(*) AS count FROM stars WHERE user_id = ? AND deleted = 0',
-        ),
-      };
+      const days = await readDays();
+      const counts = await connection.get(SELECT_COUNTS, [userId, userId]);
+      const dates = days.map(day => day.date);
+      return {today, days, dates, streak: streakOf(dates, today), ...counts};
     },
 
     strengths: async () =>

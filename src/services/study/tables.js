@@ -28,8 +28,9 @@ export const STUDY_TABLES = `
     word TEXT,
     PRIMARY KEY (user_id, entryId)
   );
-  CREATE INDEX cards_by_due ON cards (user_id, deleted, suspended, due);
-  CREATE INDEX cards_by_interval ON cards (user_id, deleted, intervalDays);
+  CREATE INDEX cards_by_due ON cards (user_id, deleted, suspended, due)
+    WHERE word IS NOT NULL;
+  CREATE INDEX cards_by_interval ON cards (user_id, deleted, intervalDays, suspended);
   CREATE INDEX cards_by_lapses ON cards (user_id, deleted, suspended, lapses);
   CREATE INDEX cards_without_word ON cards (user_id) WHERE word IS NULL;
 
