@@ -33,13 +33,13 @@ export const SettingsScreen = ({navigation}) => (
           name="contentWarnings"
           icon="eye-off-outline"
           title="Content warnings"
-          detail="Hide vulgar meanings until you ask"
+          detail="Hide vulgar meanings"
         />
         <SettingSwitch
           name="autoplay"
           icon="volume-medium-outline"
           title="Audio autoplay"
-          detail="Say each entry and card as it opens"
+          detail="Say words as they open"
         />
         <DailyGoalRow />
       </RowsCard>
