@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import {EventEmitter, once} from 'node:events';
 import {after, beforeEach, test} from 'node:test';
 import {MAX_RECENT_SCANS} from '../../core/validation/camera.js';
-import {findPackagedModels} from '../../dev/ocr.js';
+import {getPackagedModels} from '../../dev/ocr.js';
 import {MENU_LINES, drawMenu, drawSign} from '../../test/support/images.js';
 import {buildTestPack} from '../../test/support/pack.js';
 import {startTestServer} from '../../test/support/server.js';
@@ -16,7 +16,7 @@ import {
 import {createOcrClient} from './ocr/createOcrClient.js';
 import {ScansService} from './scans.service.js';
 
-const ocr = createOcrClient(findPackagedModels);
+const ocr = createOcrClient(getPackagedModels);
 const server = await startTestServer({
   ocr,
   settings: {packDir: (await buildTestPack()).directory},

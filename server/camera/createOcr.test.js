@@ -5,16 +5,14 @@ import {dirname, join} from 'node:path';
 import {afterEach, beforeEach, test} from 'node:test';
 import sharp from 'sharp';
 import {stringify} from 'yaml';
-import {findPackagedModels} from '../../dev/ocr.js';
+import {getPackagedModels} from '../../dev/ocr.js';
 import {drawSign} from '../../test/support/images.js';
-import {
-  createOcr,
-  findPublishedModels,
-  resolveModelPaths,
-} from './createOcr.js';
+import {createOcr, resolveModelPaths} from './createOcr.js';
+import {readCharacters} from './ocr/readCharacters.js';
 
 const SIZE = {width: 320, height: 160};
-const packagedModels = await findPackagedModels();
+const packagedModels = getPackagedModels();
+const packagedCharacters = await readCharacters(packagedModels.charactersPath);
 const signImage = await drawSign([{text: '火锅', x: 100, y: 50}], SIZE);
 const pixels = {...SIZE, data: await sharp(signImage).raw().toBuffer()};
 
@@ -37,10 +35,10 @@ const buildConfig = characters =>
 /** Installs the packaged models under the published file names, with `config` as the YAML. */
 const installModels = async config => {
   const paths = resolveModelPaths(modelDir);
-  await mkdir(dirname(paths.configPath));
+  await mkdir(dirname(paths.charactersPath));
   await symlink(packagedModels.detectionPath, paths.detectionPath);
   await symlink(packagedModels.recognitionPath, paths.recognitionPath);
-  await writeFile(paths.configPath, config);
+  await writeFile(paths.charactersPath, config);
 };
 
 const recognizeText = async () => {
@@ -54,7 +52,7 @@ test('returns null while the model directory is empty', async () => {
 
 test('loads models that are installed after the first call', async () => {
   await ocr.recognizeBoxes(pixels);
-  await installModels(buildConfig(packagedModels.characters));
+  await installModels(buildConfig(packagedCharacters));
   assert.equal(await recognizeText(), '火锅');
 });
 
@@ -66,8 +64,8 @@ test('rejects a character list that does not match the model', async () => {
 test('starts a new worker after a failure', async () => {
   await installModels(buildConfig(['火', '锅']));
   await assert.rejects(recognizeText());
-  const {configPath} = resolveModelPaths(modelDir);
-  await writeFile(configPath, buildConfig(packagedModels.characters));
+  const {charactersPath} = resolveModelPaths(modelDir);
+  await writeFile(charactersPath, buildConfig(packagedCharacters));
   assert.equal(await recognizeText(), '火锅');
 });
 
@@ -78,6 +76,7 @@ test('parses every character_dict scalar as a string', async () => {
   await installModels(
     ['PostProcess:', '  character_dict:', ...items].join('\n'),
   );
-  const {characters} = await findPublishedModels({modelDir});
+  const {charactersPath} = resolveModelPaths(modelDir);
+  const characters = await readCharacters(charactersPath);
   assert.deepEqual(characters, ['\u3000', '1', '~', 'n', "'", '\\']);
 });

@@ -21,7 +21,7 @@ export const OCR_FILES = [
     megabytes: 21.2,
   },
   {
-    key: 'configPath',
+    key: 'charactersPath',
     repository: RECOGNITION_REPOSITORY,
     path: 'inference.yml',
     saveAs: 'ocr/recognition.yml',

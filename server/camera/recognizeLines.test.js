@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import {after, test} from 'node:test';
 import sharp from 'sharp';
-import {findPackagedModels} from '../../dev/ocr.js';
+import {getPackagedModels} from '../../dev/ocr.js';
 import {
   MENU_LINES,
   createVerticalLabels,
@@ -16,7 +16,7 @@ import {recognizeLines} from './recognizeLines.js';
 const dictionary = new DictionaryService({
   packDir: (await buildTestPack()).directory,
 });
-const ocr = createOcrClient(findPackagedModels);
+const ocr = createOcrClient(getPackagedModels);
 after(ocr.onApplicationShutdown);
 
 const menuImage = await drawMenu();
@@ -54,11 +54,19 @@ test('an outline excludes the next line', () => {
   assert.ok(!containsPoint(menuLines[0].outline, [0.15, 0.48]));
 });
 
-test('outlines of an upside-down image use the uploaded coordinates', async () => {
-  const image = await sharp(menuImage).rotate(180).toBuffer();
-  const [firstLine] = await recognizeLines(image, {ocr, dictionary});
-  assert.ok(containsPoint(firstLine.outline, [0.85, 0.71]));
-});
+const FIRST_DISH_POINTS = {
+  90: [0.71, 0.15],
+  180: [0.85, 0.71],
+  270: [0.29, 0.85],
+};
+
+for (const [degrees, point] of Object.entries(FIRST_DISH_POINTS)) {
+  test(`outlines follow an image that is rotated by ${degrees} degrees`, async () => {
+    const image = await sharp(menuImage).rotate(Number(degrees)).toBuffer();
+    const [firstLine] = await recognizeLines(image, {ocr, dictionary});
+    assert.ok(containsPoint(firstLine.outline, point));
+  });
+}
 
 const MENU_TRANSFORMS = {
   'rotated by 12 degrees': image => image.rotate(12),
@@ -126,6 +134,17 @@ test('returns closely set vertical dishes from right to left', async () => {
     expectedLines,
   );
 });
+
+for (const degrees of [15, -15]) {
+  test(`recognizes a long vertical line tilted by ${degrees} degrees`, async () => {
+    const text = '今天学生喝茶免费';
+    const sign = await drawSign(
+      createVerticalLabels({text, x: 300, y: 30, size: 44}),
+    );
+    const image = await sharp(sign).rotate(degrees).toBuffer();
+    assert.deepEqual(await recognizeSources(image), [text]);
+  });
+}
 
 test('joins the characters of a letter-spaced word', async () => {
   const image = await drawSign([

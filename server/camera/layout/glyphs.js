@@ -9,6 +9,7 @@ import {
   rotatePoint,
 } from '../geometry.js';
 
+const FULL_TURN = 2 * Math.PI;
 const MAX_SIZE_RATIO = 1.6;
 // Distances from the outer glyph centers to the outline, in glyph sizes.
 const OUTLINE_MAIN_MARGIN = 0.7;
@@ -35,18 +36,16 @@ export const computeOffset = (from, to, isVertical) => {
     : {main: x, cross: Math.abs(y)};
 };
 
-/** Returns an angle from -π/2 to 3π/2, so that neither 0 nor π is at the wraparound. */
-const computeTopEdgeAngle = ([topLeft, topRight]) => {
-  const angle = computeAngle(topLeft, topRight);
-  return angle < -Math.PI / 2 ? angle + 2 * Math.PI : angle;
-};
+/** Returns the equivalent of `angle` that is within π of `referenceAngle`. */
+const unwrapAngle = (angle, referenceAngle) =>
+  angle - FULL_TURN * Math.round((angle - referenceAngle) / FULL_TURN);
 
 /** Returns the median rotation of `boxes` in radians, weighted by glyph count. */
 export const computeSkew = boxes => {
-  const angles = boxes.flatMap(box =>
-    box.glyphs.map(() => computeTopEdgeAngle(box.corners)),
+  const angles = boxes.flatMap(({corners, glyphs}) =>
+    glyphs.map(() => computeAngle(corners[0], corners[1])),
   );
-  return computeMedian(angles) ?? 0;
+  return computeMedian(angles.map(angle => unwrapAngle(angle, angles[0]))) ?? 0;
 };
 
 const computeCenterLine = ({corners, isVertical}) => {

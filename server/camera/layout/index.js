@@ -13,9 +13,24 @@ import {createLexicon} from './lexicon.js';
 import {hasOnlyPrices, translatePrice} from './prices.js';
 import {sortInReadingOrder} from './readingOrder.js';
 
-const MIN_MEAN_PROBABILITY = 0.5;
+const MIN_MEAN_PROBABILITY = 0.4;
 // Windows, logos and symbols are often recognized as a single hanzi.
 const MIN_SINGLE_HANZI_PROBABILITY = 0.85;
+
+// Decoding keeps faint characters, but only faint hanzi can be checked against words.
+const MIN_HANZI_PROBABILITY = 0.05;
+const MIN_SYMBOL_PROBABILITY = 0.3;
+const TABLE_RULE = /[|丨∣]/;
+
+const isSignal = glyph => {
+  if (TABLE_RULE.test(glyph.text)) return false;
+  return (
+    glyph.probability >=
+    (isHanzi(glyph) ? MIN_HANZI_PROBABILITY : MIN_SYMBOL_PROBABILITY)
+  );
+};
+
+const removeNoise = line => ({...line, glyphs: line.glyphs.filter(isSignal)});
 
 const isLegible = ({glyphs}) => {
   const hanzi = glyphs.filter(isHanzi);
@@ -26,15 +41,16 @@ const isLegible = ({glyphs}) => {
   return total / hanzi.length >= MIN_MEAN_PROBABILITY;
 };
 
-/** Removes letter-spacing between hanzi, and table rules or bullets at the ends. */
+/** Removes letter-spacing between hanzi, and bullets at the ends. */
 const cleanText = text =>
   text
     .replace(/(?<=\p{Script=Han}) +(?=\p{Script=Han})/gu, '')
-    .replace(/^[\s|·.．]+|[\s|·]+$/g, '');
+    .replace(/^[\s·.．]+|[\s·]+$/g, '');
 
 const buildLines = async (boxes, skew, lexicon) => {
   const fragments = boxes
     .map(box => convertBoxToLine(box, skew))
+    .map(removeNoise)
     .flatMap(splitAtGutters);
   const isWord = await lexicon.createWordTest(listIsolatedPairs(fragments));
   const lines = joinFragments(fragments, isWord);

@@ -63,6 +63,11 @@ test('splits a box that crosses the gutter between two dishes', async () => {
   ]);
 });
 
+test('does not parse the minutes of a time as a price', async () => {
+  const boxes = [createBox('上午9:30'), createBox('下午5:30', 0, 2)];
+  assert.deepEqual(await layOutSources(boxes), ['上午9:30', '下午5:30']);
+});
+
 test('keeps a price that has no dish', async () => {
   assert.deepEqual(await layOutSources([createBox('20元')]), ['20元']);
 });
@@ -103,7 +108,7 @@ test('the result is independent of the order of the boxes', () =>
 
 test('the result is independent of skew', () =>
   fc.assert(
-    fc.asyncProperty(fc.integer({min: -40, max: 220}), async degrees => {
+    fc.asyncProperty(fc.integer({min: -180, max: 180}), async degrees => {
       const radians = (degrees * Math.PI) / 180;
       const boxes = MENU_BOXES.map(box => ({
         ...box,

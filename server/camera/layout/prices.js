@@ -20,7 +20,7 @@ const UNITS = Object.keys(UNIT_TRANSLATIONS).join('') + COUNT_UNITS;
 
 const AMOUNT = String.raw`\d{1,5}(?:[.,]\d{1,3})?`;
 const TRAILING_PRICE = new RegExp(
-  String.raw`(?<=^|[\p{Script=Han}\s):…])(?<symbol>¥|(?:NT|HK)?\$|RMB)? ?` +
+  String.raw`(?<=^|[\p{Script=Han}\s):…])(?<!\d: ?)(?<symbol>¥|(?:NT|HK)?\$|RMB)? ?` +
     `(?<amount>${AMOUNT}(?:/${AMOUNT})*) ?(?<yuan>[元块塊圆圓])?` +
     `(?:/(?<unit>[${UNITS}]))?(?<minimum>起)? *$`,
   'u',

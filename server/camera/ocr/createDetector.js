@@ -1,15 +1,22 @@
 import ort from 'onnxruntime-node';
 import {DetectionService} from 'paddleocr';
-import {computeMedian, measureBox} from '../geometry.js';
+import {
+  computeAngle,
+  computeMedian,
+  findNearest,
+  measureBox,
+} from '../geometry.js';
+import {transformImage} from './transformImage.js';
 
 const DEFAULT_SIDE_PIXELS = 960;
 const REDUCED_SIDE_PIXELS = 320;
 // Outside this range of line thickness, the model misses or fragments lines.
 const MIN_THICKNESS_PIXELS = 30;
 const MAX_THICKNESS_PIXELS = 160;
+// Above this scale, a second pass at full size adds too little detail.
+const MAX_SCALE_FOR_RETRY = 0.75;
 // Without padding, the model misses text that touches the image's edge.
 const PADDING_PIXELS = 24;
-const PADDING_COLOR = [128, 128, 128];
 const MAX_BOXES = 250;
 
 const computeThickness = corners => {
@@ -17,9 +24,47 @@ const computeThickness = corners => {
   return Math.min(width, height);
 };
 
-const removePadding = ({x, y}) => ({
-  x: x - PADDING_PIXELS,
-  y: y - PADDING_PIXELS,
+/** Returns the scale, at most 1, at which the padded `image` fits `sidePixels`. */
+const computeScale = (image, sidePixels) =>
+  Math.min(
+    1,
+    (sidePixels - 2 * PADDING_PIXELS) / Math.max(image.width, image.height),
+  );
+
+const scaleAndPad = (image, scale) =>
+  transformImage(image, pipeline =>
+    pipeline
+      .resize({
+        width: Math.ceil(image.width * scale),
+        height: Math.ceil(image.height * scale),
+        fit: 'fill',
+      })
+      .extend({
+        top: PADDING_PIXELS,
+        right: PADDING_PIXELS,
+        bottom: PADDING_PIXELS,
+        left: PADDING_PIXELS,
+        background: 'grey',
+      }),
+  );
+
+/**
+ * Shifts clockwise `corners` so that the first edge is the most nearly level one.
+ * The library orders them by x, which reverses a long, tilted vertical box.
+ */
+const startAtTopLeft = corners => {
+  const orderings = corners.map((_, index) => [
+    ...corners.slice(index),
+    ...corners.slice(0, index),
+  ]);
+  return findNearest(orderings, ([first, second]) =>
+    Math.abs(computeAngle(first, second)),
+  );
+};
+
+const restorePoint = ({x, y}, scale) => ({
+  x: (x - PADDING_PIXELS) / scale,
+  y: (y - PADDING_PIXELS) / scale,
 });
 
 /**
@@ -34,30 +79,29 @@ export const createDetector = (session, detectionOptions) => {
     limitType: 'max',
   });
 
-  const detectAtSize = async (paddedImage, maxSideLength) => {
-    const boxes = await service.run(paddedImage, {maxSideLength});
+  const detectAtScale = async (image, scale) => {
+    const input = await scaleAndPad(image, scale);
+    const maxSideLength = Math.max(input.width, input.height);
+    const boxes = await service.run(input, {maxSideLength});
     return boxes
       .sort((a, b) => b.width * b.height - a.width * a.height)
       .slice(0, MAX_BOXES)
-      .map(box => box.points.map(removePadding));
+      .map(box => box.points.map(point => restorePoint(point, scale)))
+      .map(startAtTopLeft);
   };
 
   return async function detectBoxes(image) {
-    const paddedImage = image.padding({
-      padding: PADDING_PIXELS,
-      color: PADDING_COLOR,
-    });
-    const fullSidePixels = Math.max(paddedImage.width, paddedImage.height);
-    const scale = Math.min(1, DEFAULT_SIDE_PIXELS / fullSidePixels);
-    const boxes = await detectAtSize(paddedImage, DEFAULT_SIDE_PIXELS);
+    const scale = computeScale(image, DEFAULT_SIDE_PIXELS);
+    const boxes = await detectAtScale(image, scale);
     const thickness = computeMedian(boxes.map(computeThickness)) * scale;
 
     if (boxes.length === 0 || thickness > MAX_THICKNESS_PIXELS) {
-      const reducedBoxes = await detectAtSize(paddedImage, REDUCED_SIDE_PIXELS);
+      const reducedScale = computeScale(image, REDUCED_SIDE_PIXELS);
+      const reducedBoxes = await detectAtScale(image, reducedScale);
       return reducedBoxes.length > 0 ? reducedBoxes : boxes;
     }
-    if (thickness < MIN_THICKNESS_PIXELS && scale < 0.8) {
-      return detectAtSize(paddedImage, fullSidePixels);
+    if (thickness < MIN_THICKNESS_PIXELS && scale < MAX_SCALE_FOR_RETRY) {
+      return detectAtScale(image, 1);
     }
     return boxes;
   };

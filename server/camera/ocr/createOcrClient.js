@@ -20,8 +20,8 @@ const startWorker = models => {
 /**
  * Runs OCR in a child process, which isolates the API from its CPU time and from
  * native crashes. The process starts on the first call and after a failure.
- * `findModels()` resolves to `{detectionPath, recognitionPath, detectionOptions,
- * characters}` or null. Calls to `recognizeBoxes` must not overlap.
+ * `findModels()` returns `{detectionPath, recognitionPath, detectionOptions,
+ * charactersPath}` or null. Calls to `recognizeBoxes` must not overlap.
  */
 export const createOcrClient = findModels => {
   let worker = null;
@@ -34,7 +34,7 @@ export const createOcrClient = findModels => {
   /** Returns the text boxes in `{data, width, height}`, or null without models. */
   const recognizeBoxes = async pixels => {
     if (!worker || worker.exitSignal.aborted) {
-      const models = await findModels();
+      const models = findModels();
       if (!models) return null;
       worker = startWorker(models);
     }

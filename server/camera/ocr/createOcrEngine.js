@@ -1,10 +1,15 @@
 import {availableParallelism} from 'node:os';
 import ort from 'onnxruntime-node';
 import {Image} from 'paddleocr';
+import {rotatePoint} from '../geometry.js';
 import {createDetector} from './createDetector.js';
-import {createRecognizer, isConfident} from './createRecognizer.js';
+import {createRecognizer} from './createRecognizer.js';
+import {detectRotation} from './orientation.js';
+import {readCharacters} from './readCharacters.js';
+import {transformImage} from './transformImage.js';
 
 const ORIENTATION_SAMPLE_SIZE = 3;
+const CONFIDENT_PROBABILITY = 0.9;
 const MAX_THREADS = 4;
 
 // Half of the cores, with no spin-waiting, so that the API and the tutor keep theirs.
@@ -20,17 +25,20 @@ const SESSION_OPTIONS = {
 const createSession = modelPath =>
   ort.InferenceSession.create(modelPath, SESSION_OPTIONS);
 
-const listGlyphs = boxes => boxes.flatMap(box => box.glyphs);
-
-const countConfident = boxes => listGlyphs(boxes).filter(isConfident).length;
-
-/** Reorders `corners` so that their crop is rotated by 180 degrees. */
-const invertCorners = corners => [...corners.slice(2), ...corners.slice(0, 2)];
+/** Maps `point` from `uprightImage` back to `image`, which is rotated clockwise by `degrees`. */
+const mapToOriginal = (point, {uprightImage, image, degrees}) => {
+  const offset = {
+    x: point.x - uprightImage.width / 2,
+    y: point.y - uprightImage.height / 2,
+  };
+  const {x, y} = rotatePoint(offset, (degrees * Math.PI) / 180);
+  return {x: x + image.width / 2, y: y + image.height / 2};
+};
 
 /**
  * Returns `recognizeBoxes({data, width, height})`, which finds the text in RGB
  * pixels as `[{corners, isVertical, glyphs}]`. `corners` run clockwise from the
- * text's own top left, also when the image is upside down.
+ * text's own top left, also when the image is rotated.
  */
 export const createOcrEngine = async models => {
   const detectBoxes = createDetector(
@@ -39,7 +47,7 @@ export const createOcrEngine = async models => {
   );
   const recognizeBox = createRecognizer(
     await createSession(models.recognitionPath),
-    models.characters,
+    await readCharacters(models.charactersPath),
   );
 
   const recognizeAll = async (image, detections) => {
@@ -50,13 +58,20 @@ export const createOcrEngine = async models => {
     return boxes;
   };
 
-  // A phone held flat over a table records an arbitrary orientation.
-  const isUpsideDown = async (image, boxes) => {
-    const uprightCount = countConfident(boxes);
-    if (uprightCount > 0.8 * listGlyphs(boxes).length) return false;
-    const detections = boxes.map(box => invertCorners(box.corners));
-    const invertedCount = countConfident(await recognizeAll(image, detections));
-    return invertedCount > 1.5 * uprightCount + 1;
+  const recognizeRotated = async (image, degrees) => {
+    const uprightImage = await transformImage(image, pipeline =>
+      pipeline.rotate(-degrees),
+    );
+    const boxes = await recognizeAll(
+      uprightImage,
+      await detectBoxes(uprightImage),
+    );
+    return boxes.map(box => ({
+      ...box,
+      corners: box.corners.map(corner =>
+        mapToOriginal(corner, {uprightImage, image, degrees}),
+      ),
+    }));
   };
 
   return async function recognizeBoxes({data, width, height}) {
@@ -64,9 +79,10 @@ export const createOcrEngine = async models => {
     const detections = await detectBoxes(image);
     const sample = detections.slice(0, ORIENTATION_SAMPLE_SIZE);
     const sampleBoxes = await recognizeAll(image, sample);
-    if (await isUpsideDown(image, sampleBoxes)) {
-      return recognizeAll(image, detections.map(invertCorners));
-    }
+    const degrees = await detectRotation(sampleBoxes, cornerLists =>
+      recognizeAll(image, cornerLists),
+    );
+    if (degrees !== 0) return recognizeRotated(image, degrees);
     const remainder = detections.slice(ORIENTATION_SAMPLE_SIZE);
     return [...sampleBoxes, ...(await recognizeAll(image, remainder))];
   };

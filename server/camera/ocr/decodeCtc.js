@@ -3,7 +3,7 @@ const MIN_CANDIDATE_PROBABILITY = 0.002;
 const MAX_CANDIDATES = 5;
 // The probability of an unclear character is spread over many classes, so the
 // blank can be the likeliest class at a step that still holds a character.
-const MAX_BLANK_PROBABILITY = 0.5;
+const MAX_BLANK_PROBABILITY = 0.85;
 
 /** Returns one step's non-blank classes, likeliest first; none if the step is blank. */
 const findCandidates = probabilities => {
