@@ -9,7 +9,6 @@ import {readCharacters} from './readCharacters.js';
 import {transformImage} from './transformImage.js';
 
 const ORIENTATION_SAMPLE_SIZE = 3;
-const CONFIDENT_PROBABILITY = 0.9;
 const MAX_THREADS = 4;
 
 // Half of the cores, with no spin-waiting, so that the API and the tutor keep theirs.
