@@ -3,6 +3,9 @@ import {spellingKey} from '../search/normalize.js';
 import {firstRanks} from '../search/ranks.js';
 import {spellingsIn, toSimplified} from '../segmentation/index.js';
 
+// Longer words of a text are looked up only as written, to limit the key count.
+const MAX_MIXED_SCRIPT_LENGTH = 4;
+
 // Each statement answers with one JSON value, which crosses from SQLite to
 // JavaScript several times faster than the same rows do.
 
@@ -98,6 +101,7 @@ export const createStore = connection => {
     const found = await spelled(spellings);
     const lookup = spelling => found.get(spelling);
     const respelled = spellings
+      .filter(spelling => spelling.length <= MAX_MIXED_SCRIPT_LENGTH)
       .filter(spelling => !found.has(spelling))
       .map(spelling => [spelling, toSimplified(spelling, lookup)])
       .filter(([spelling, simplified]) => spelling !== simplified);

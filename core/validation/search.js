@@ -6,7 +6,7 @@ export const QUERY_TOO_LONG = `That is too long to look up. Try up to ${MAX_QUER
 /** The most that one request to the server may ask about. */
 export const MAX_WORDS_PER_REQUEST = 1000;
 export const MAX_TEXTS_PER_REQUEST = 200;
-export const MAX_ANNOTATED_LENGTH = 10_000;
+export const MAX_ANNOTATED_LENGTH = 2000;
 const MAX_AUDIO_KEY_LENGTH = 8000;
 
 export const fitsInQuery = text =>

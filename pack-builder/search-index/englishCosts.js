@@ -14,7 +14,7 @@ export const COSTS = {
   sensitive: 8,
   fullTranslationShare: -36,
   maxUnattested: 20,
-  unlisted: 9,
+  unlisted: 14,
   alias: 9,
   singular: 6,
   personalName: 25,
