@@ -25,12 +25,9 @@ import {learnTranslations, listSentenceRanks} from './translations.js';
 
 const isShortPhrase = ({words}) => words.length <= LONGEST_PHRASE;
 
-const MAX_RANK_OF_LETTER = 5000;
-
-// The symbol of an obscure entry ("N") would be the first result while 你 is being typed.
-const isStraySymbol = ({frequency, frequencyRank}, letters) =>
-  (letters.length === 1 && frequencyRank > MAX_RANK_OF_LETTER) ||
-  (letters.length === 2 && frequency === 0);
+// A symbol or affix ("N", "'s") would be the first result while 你 or 是 is being typed.
+const isStraySymbol = ({frequency}, letters) =>
+  /^[^ai\d]$/.test(letters) || (letters.length <= 2 && frequency === 0);
 
 /** Returns the known singulars of `phrase`, whose last word may be a plural. */
 const listSingulars = (phrase, knownPhrases) =>

@@ -75,6 +75,10 @@ test('a phrasal verb is not indexed under its bare verb', () => {
   );
 });
 
+test('a single letter is not indexed as a meaning', () => {
+  assert.deepEqual(findHeadwords(KEY.meaning('s'), {的: "of; 's"}), []);
+});
+
 test('a first sense precedes a later sense', () => {
   const definitions = {话: 'speech/language', 言: 'language'};
   assert.deepEqual(findHeadwords(KEY.meaning('language'), definitions), [

@@ -32,6 +32,8 @@ const MAX_OVERRIDING_COSTS = {
 };
 const MENTION_INFLECTIONS = new Set(['none', 'plural', 'verb', 'synonym']);
 const COMPLETION_COST = 18;
+// The words of an unlisted phrase precede obscure senses that happen to contain them all.
+const SEPARATE_WORD_COST = 70;
 const MAX_QUERY_WORDS = 12;
 
 const ARTICLE = /^(a|an|the) /;
@@ -110,6 +112,17 @@ const intersectPostings = lists =>
     ? []
     : lists.sort((a, b) => a.length - b.length).reduce(intersectPair);
 
+/** Returns the best posting of each word of a phrase, given the lookups of each word. */
+const matchSeparateWords = (lookupsByWord, getPostings) =>
+  lookupsByWord.flatMap(lookups => {
+    const [best] = lookups
+      .flatMap(lookup =>
+        adjustCosts(getPostings(lookup.key).slice(0, 1), lookup),
+      )
+      .sort(byCost);
+    return best ? [{rank: best.rank, cost: SEPARATE_WORD_COST}] : [];
+  });
+
 /**
  * Plans the search for `query` as English. Returns the index `keys` to read, and
  * `rankMatches(getPostings)`, which returns the postings of the senses that equal
@@ -119,7 +132,12 @@ export const planEnglish = query => {
   const typedWords = tokenizeEnglish(query).slice(0, MAX_QUERY_WORDS);
   const {words} = parsePhrase(typedWords);
   const meaningLookups = listMeaningLookups(typedWords);
-  const mentionKeyGroups = words.filter(isContentWord).map(listMentionKeys);
+  const contentWords = words.filter(isContentWord);
+  const mentionKeyGroups = contentWords.map(listMentionKeys);
+  const lookupsByWord =
+    contentWords.length > 1
+      ? contentWords.map(word => listMeaningLookups([word]))
+      : [];
   const typedKey = KEY.meaning(words.join(''), false);
   const completionKeys = words.length > 0 ? [KEY.completions(typedKey)] : [];
 
@@ -136,13 +154,23 @@ export const planEnglish = query => {
     const completions = adjustCosts(concatPostings(completionKeys), {
       extraCost: COMPLETION_COST,
     });
+    const isUnlistedPhrase =
+      exact.length === 0 && completions.length === 0 && mentions.length > 0;
+    const separateWords = isUnlistedPhrase
+      ? matchSeparateWords(lookupsByWord, getPostings)
+      : [];
     return {
       exact: exact.sort(byCost),
-      partial: [...mentions.sort(byCost).slice(0, MAX_RESULTS), ...completions],
+      partial: [
+        ...mentions.sort(byCost).slice(0, MAX_RESULTS),
+        ...completions,
+        ...separateWords,
+      ],
     };
   };
 
-  const meaningKeys = new Set(meaningLookups.map(({key}) => key));
+  const lookups = [...meaningLookups, ...lookupsByWord.flat()];
+  const meaningKeys = new Set(lookups.map(({key}) => key));
   return {
     keys: [...meaningKeys, ...mentionKeyGroups.flat(), ...completionKeys],
     rankMatches,

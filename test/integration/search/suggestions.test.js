@@ -46,3 +46,11 @@ test('hanzi with one wrong homophone lists the intended word', async () => {
   const {results} = await dictionary.search('熊毛');
   assert.ok(results.some(word => word.simplified === '熊猫'));
 });
+
+test('an English phrase found only inside a sense also lists its words', async () => {
+  const {results} = await dictionary.search('draw snake');
+  assert.deepEqual(
+    results.map(word => word.simplified),
+    ['画蛇添足', '画', '蛇'],
+  );
+});
