@@ -7,6 +7,8 @@ import {BOLD, extractMatches, ITALIC} from './styledText.js';
 
 const SCRIPT_RUN = /\p{Script=Han}+|\P{Script=Han}+/gu;
 const STYLE_RUN = /(.)\1*/g;
+// Out of context, the dictionary's first reading of these is often not the one meant.
+const AMBIGUOUS_CHARACTER = /^[得地着著只还還行长長为為重]$/;
 const BRACKETED_LINE = /^[(（].*[)）]$/;
 const LEADING_BRACKETED_WORD = /^["”]? ?[(（[](\p{L}+)[,)）\]]/u;
 
@@ -53,7 +55,9 @@ const createSpans = (block, seenWords) => {
   return runs.flatMap((run, index) => {
     if (!hasHanzi(run.text)) return splitByStyle(run);
     const needsPinyin =
-      !seenWords.has(run.text) && !hasLeadingReading(runs[index + 1]?.text);
+      !seenWords.has(run.text) &&
+      !AMBIGUOUS_CHARACTER.test(run.text) &&
+      !hasLeadingReading(runs[index + 1]?.text);
     seenWords.add(run.text);
     return {text: run.text, isChinese: true, needsPinyin};
   });

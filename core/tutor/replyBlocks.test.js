@@ -71,6 +71,10 @@ test('a word followed by its reading needs no pinyin', () => {
   assert.deepEqual(listPinyinFlags('Use 得 (děi) for must.'), [false]);
 });
 
+test('a lone character with several common readings shows no pinyin', () => {
+  assert.deepEqual(listPinyinFlags('Use 地 before a verb.'), [false]);
+});
+
 test('emphasis becomes an italic span', () => {
   const [{spans}] = parseReply('It is *not* a tense.');
   assert.deepEqual(spans[1], {text: 'not', isBold: false, isItalic: true});

@@ -81,6 +81,8 @@ const useStyles = makeStyles(colors => ({
     minWidth: 0,
     minHeight: 48,
     maxHeight: 140,
+    // A browser's multiline input then grows with its text, as a phone's does.
+    fieldSizing: 'content',
     paddingVertical: 12,
     paddingRight: 8,
     fontFamily: fonts.regular,

@@ -8,7 +8,7 @@ import {
   waitForReply,
 } from '../e2e/support/tutor.js';
 import {HANG} from '../support/scriptedModel.js';
-import {shoot} from './fixtures.js';
+import {shoot, test as testWithoutModel} from './fixtures.js';
 
 const UNAVAILABLE_STATES = {
   'no-model': {available: false},
@@ -96,4 +96,15 @@ test('tutor unavailable', async ({device, page}) => {
     await device.openTab('Tutor');
     await shoot(page, `tutor-${name}`);
   }
+});
+
+testWithoutModel('tutor fallback', async ({device, page}) => {
+  await openTutor(device);
+  await clickButton(page, 'When do I use 了?');
+  await waitForReply(page);
+  await shoot(page, 'chat-fallback-grammar');
+  await sendQuestion(page, 'What does 火锅 mean?');
+  await getVisibleText(page, 'means:').waitFor();
+  await waitForReply(page);
+  await shoot(page, 'chat-fallback-word');
 });

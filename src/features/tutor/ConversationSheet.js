@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
+import {parseInput} from '../../../core/validation/parseInput.js';
 import {titleSchema} from '../../../core/validation/tutor.js';
 import {
   BottomSheet,
@@ -13,11 +14,8 @@ import {removeConversation, renameConversation} from './state/conversations.js';
 const RenameForm = ({conversation, onDone, onDelete}) => {
   const [input, setInput] = useState(conversation.title);
   const mutation = useMutation({
-    mutationFn: async () => {
-      const {data: title, error} = titleSchema.safeParse(input);
-      if (error) throw new Error(error.issues[0].message);
-      await renameConversation(conversation.id, title);
-    },
+    mutationFn: async () =>
+      renameConversation(conversation.id, parseInput(titleSchema, input)),
     onSuccess: onDone,
   });
   const handleSave = () => mutation.mutate();

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {Text, Tile, Touchable} from '../../components/index.js';
+import {Row, Text, Tile, Touchable} from '../../components/index.js';
 import {size} from '../../theme/index.js';
 import {useUnavailableNotice} from './state/availability.js';
 
@@ -18,12 +18,14 @@ export const Starters = ({starters, onSelect}) => {
           style={styles.cell}
           onPress={() => onSelect(question)}>
           <Tile fill={FILLS[index]} style={styles.tile}>
-            <Text bold color="onFill">
-              {title}{' '}
+            <Row wrap gap={6}>
+              <Text bold color="onFill">
+                {title}
+              </Text>
               <Text variant="small" color="onFill">
                 {twin}
               </Text>
-            </Text>
+            </Row>
             <Text variant="small" color="onFill">
               {question}
             </Text>
@@ -36,6 +38,6 @@ export const Starters = ({starters, onSelect}) => {
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', gap: size.gap},
-  cell: {flexGrow: 1, flexBasis: '45%'},
-  tile: {flexGrow: 1, minHeight: 96, gap: 4},
+  cell: {flexGrow: 1, flexBasis: '45%', minWidth: 152},
+  tile: {flexGrow: 1, gap: 4},
 });

@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {Keyboard, ScrollView, StyleSheet, View} from 'react-native';
 import {Button} from '../../../components/index.js';
 import {size} from '../../../theme/index.js';
 import {Question, Reply} from './Bubbles.js';
@@ -24,12 +24,12 @@ export const MessageList = ({chat, word}) => {
   const [firstIndex, setFirstIndex] = useState(
     Math.max(0, messages.length - PAGE_SIZE),
   );
-  const autoScrollProps = useAutoScroll(isReplying);
+  const {scrollViewProps, handleLastReplyLayout} = useAutoScroll(isReplying);
   const lastMessage = messages[messages.length - 1];
 
   return (
     <ScrollView
-      {...autoScrollProps}
+      {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.list}
       onScrollBeginDrag={() => Keyboard.dismiss()}>
@@ -42,11 +42,16 @@ export const MessageList = ({chat, word}) => {
       )}
       {word && <WordCard word={word} />}
       {messages.slice(firstIndex).map((message, index) => (
-        <Message
+        <View
           key={firstIndex + index}
-          message={message}
-          isStreaming={isReplying && message === lastMessage}
-        />
+          onLayout={
+            message === lastMessage ? handleLastReplyLayout : undefined
+          }>
+          <Message
+            message={message}
+            isStreaming={isReplying && message === lastMessage}
+          />
+        </View>
       ))}
       {!isReplying && (
         <ReplyActions reply={lastMessage} onRetry={chat.retryQuestion} />

@@ -1,45 +1,57 @@
 import {useEffect, useRef} from 'react';
 
-const END_THRESHOLD_POINTS = 40;
+// Keeps the end of the question visible above its reply.
+const QUESTION_MARGIN_POINTS = 88;
 
 /**
- * Returns ScrollView props that keep the end of the content visible until the user
- * scrolls up. Each new reply turns the behaviour on again.
+ * Scrolls down as the last reply grows, until its first line is near the top, so a
+ * long reply is read from its start. Scrolling up disables it until the next reply.
  */
 export const useAutoScroll = isReplying => {
   const scrollViewRef = useRef(null);
   const isEnabledRef = useRef(true);
-  const lastOffsetRef = useRef(0);
+  const offsetRef = useRef(0);
+  const targetOffsetRef = useRef(0);
 
-  const scrollToEnd = () => {
-    if (isEnabledRef.current) {
-      scrollViewRef.current?.scrollToEnd({animated: false});
+  // ScrollView clamps the offset to the end of its content.
+  const scrollToReply = () => {
+    if (isEnabledRef.current && offsetRef.current < targetOffsetRef.current) {
+      scrollViewRef.current?.scrollTo({
+        y: targetOffsetRef.current,
+        animated: false,
+      });
     }
   };
 
   useEffect(() => {
     if (!isReplying) return;
     isEnabledRef.current = true;
-    scrollToEnd();
+    scrollToReply();
   }, [isReplying]);
 
   const handleScroll = ({nativeEvent}) => {
     const {contentOffset, contentSize, layoutMeasurement} = nativeEvent;
-    const distanceToEnd =
-      contentSize.height - layoutMeasurement.height - contentOffset.y;
-    if (distanceToEnd < END_THRESHOLD_POINTS) {
-      isEnabledRef.current = true;
-    } else if (contentOffset.y < lastOffsetRef.current) {
+    const maxOffset = contentSize.height - layoutMeasurement.height;
+    // The offset also decreases at the end of the content, when the keyboard closes.
+    if (contentOffset.y < Math.min(offsetRef.current, maxOffset) - 1) {
       isEnabledRef.current = false;
     }
-    lastOffsetRef.current = contentOffset.y;
+    offsetRef.current = contentOffset.y;
+  };
+
+  const handleLastReplyLayout = ({nativeEvent}) => {
+    targetOffsetRef.current = nativeEvent.layout.y - QUESTION_MARGIN_POINTS;
+    scrollToReply();
   };
 
   return {
-    ref: scrollViewRef,
-    onScroll: handleScroll,
-    scrollEventThrottle: 16,
-    onLayout: scrollToEnd,
-    onContentSizeChange: scrollToEnd,
+    handleLastReplyLayout,
+    scrollViewProps: {
+      ref: scrollViewRef,
+      onScroll: handleScroll,
+      scrollEventThrottle: 16,
+      onLayout: scrollToReply,
+      onContentSizeChange: scrollToReply,
+    },
   };
 };

@@ -11,53 +11,72 @@ import {
 import {size} from '../../../theme/index.js';
 import {StarButton} from '../../phrasebook/index.js';
 
-/** A Chinese sentence of a reply. It is plain text until `sentence` is annotated. */
-export const SentenceCard = ({block, sentence}) => (
-  <Tile
-    testID="sentence"
-    fill={block.isProse ? null : 'inset'}
-    style={block.isProse ? styles.prose : styles.example}>
-    <Text chinese lang="zh" accessibilityLanguage="zh" style={styles.hanzi}>
-      {sentence ? (
-        <TokenLinks tokens={highlightBoldTokens(sentence.tokens, block)} />
-      ) : (
-        block.text
-      )}
+const PinyinLine = ({sentence}) =>
+  sentence && (
+    <Text chinese variant="small" color="muted" style={styles.line}>
+      {sentence.pinyin}
     </Text>
-    <Row gap={0} style={styles.details}>
-      <View style={styles.texts}>
-        {sentence && (
-          <Text chinese variant="small" color="muted">
-            {sentence.pinyin}
-          </Text>
+  );
+
+/** A Chinese sentence of a reply. It is plain text until `sentence` is annotated. */
+export const SentenceCard = ({block, sentence}) => {
+  const {text, translation, isProse} = block;
+  return (
+    <Tile
+      testID="sentence"
+      fill={isProse ? null : 'inset'}
+      style={isProse ? styles.prose : styles.example}>
+      <Text
+        chinese
+        lang="zh"
+        accessibilityLanguage="zh"
+        style={[styles.hanzi, styles.line]}>
+        {sentence ? (
+          <TokenLinks tokens={highlightBoldTokens(sentence.tokens, block)} />
+        ) : (
+          text
         )}
-        {block.translation ? (
-          <Text variant="small">{block.translation}</Text>
-        ) : null}
-      </View>
-      {sentence && (
-        <>
-          <StarButton small word={phraseOf(sentence, block.translation)} />
-          <AudioButton
-            audioKey={sentence.audioKey}
-            label="Play the sentence"
-            fill={null}
-          />
-        </>
-      )}
-    </Row>
-  </Tile>
-);
+      </Text>
+      {Boolean(translation) && <PinyinLine sentence={sentence} />}
+      <Row gap={0}>
+        <View style={styles.lastLine}>
+          {translation ? (
+            <Text variant="small">{translation}</Text>
+          ) : (
+            <PinyinLine sentence={sentence} />
+          )}
+        </View>
+        {sentence && (
+          <>
+            <StarButton small word={phraseOf(sentence, translation)} />
+            <AudioButton
+              audioKey={sentence.audioKey}
+              label="Play the sentence"
+              fill={null}
+            />
+          </>
+        )}
+      </Row>
+    </Tile>
+  );
+};
 
 const styles = StyleSheet.create({
   example: {
     borderRadius: 16,
-    paddingVertical: 8,
+    paddingTop: 8,
+    paddingBottom: 0,
     paddingLeft: 12,
     paddingRight: 0,
   },
   prose: {padding: 0, marginRight: -size.gap},
-  hanzi: {fontSize: 19, lineHeight: 30, paddingRight: size.gap},
-  details: {alignItems: 'flex-start'},
-  texts: {flex: 1},
+  hanzi: {fontSize: 19, lineHeight: 30},
+  line: {paddingRight: size.gap},
+  lastLine: {
+    flex: 1,
+    minHeight: 44,
+    justifyContent: 'center',
+    paddingTop: 2,
+    paddingBottom: 8,
+  },
 });
