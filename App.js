@@ -41,7 +41,7 @@ const Launched = ({launching}) => {
   return outcome && <RootNavigator />;
 };
 
-/** The app's one root. `parts` is `{platform, apiUrl, billing?, clock?}`. */
+/** Returns the root component. `parts` is `{platform, apiUrl, billing?, clock?, onLaunched?}`. */
 export const createApp = parts => {
   if (!parts.apiUrl) {
     throw new Error('Build the app with EXPO_PUBLIC_API_URL set to the API.');
@@ -52,6 +52,7 @@ export const createApp = parts => {
     () => ({}),
     error => ({error}),
   );
+  launching.then(parts.onLaunched);
 
   const App = () => (
     <GestureHandlerRootView>

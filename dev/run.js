@@ -3,6 +3,7 @@ import {spawn} from 'node:child_process';
 import {networkInterfaces} from 'node:os';
 import {createInterface} from 'node:readline';
 import {parseArgs} from 'node:util';
+import axios from 'axios';
 import getPort, {portNumbers} from 'get-port';
 import {EXPO_CLI, OFFLINE_EXPO_ENV} from './expo.js';
 import {spawnDevApi} from './spawnDevApi.js';
@@ -10,6 +11,7 @@ import {spawnDevApi} from './spawnDevApi.js';
 const {lan} = parseArgs({options: {lan: {type: 'boolean'}}}).values;
 const apiPort = process.env.PORT ?? '3000';
 const appPort = await getPort({port: portNumbers(8081, 8099)});
+const appUrl = `http://localhost:${appPort}`;
 
 const startBundler = () =>
   new Promise(resolve => {
@@ -33,6 +35,19 @@ const startBundler = () =>
     );
   });
 
+// Metro builds on the first request, which would leave the first page load blank.
+const prebuildWebBundle = async () => {
+  console.log('Building the app');
+  const client = axios.create({
+    baseURL: appUrl,
+    proxy: false,
+    validateStatus: null,
+  });
+  const {data: html} = await client.get('/');
+  const [, bundlePath] = html.match(/<script src="([^"]+)"/);
+  await client.get(bundlePath);
+};
+
 const startApi = async () => {
   const env = {
     PORT: apiPort,
@@ -52,10 +67,10 @@ const lanAddress = () =>
 for (const signal of ['SIGINT', 'SIGTERM']) {
   process.once(signal, () => process.exit());
 }
-await Promise.all([startApi(), startBundler()]);
+await Promise.all([startApi(), startBundler().then(prebuildWebBundle)]);
 
 console.log(`
-Cidou is ready: http://localhost:${appPort}
+Cidou is ready: ${appUrl}
 The dev panel beside it has test logins and the codes just sent.
 ${
   lan

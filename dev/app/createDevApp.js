@@ -1,7 +1,10 @@
+import {create} from 'zustand';
 import {createApp} from '../../App.js';
 import {advanceDays, devClock, followServerClock} from './devClock.js';
 import {localBilling, useStoreSwitches} from './localBilling.js';
 import {DevFrame} from './panel/DevFrame.js';
+
+const useIsLaunched = create(() => false);
 
 export const createDevApp = ({
   platform,
@@ -23,9 +26,11 @@ export const createDevApp = ({
     apiUrl,
     billing,
     clock: devClock,
+    onLaunched: () => useIsLaunched.setState(true),
   });
+  // The test logins write to the device database, which opens during the launch.
   const AppWithPanel = () => (
-    <DevFrame>
+    <DevFrame isPanelVisible={useIsLaunched()}>
       <App />
     </DevFrame>
   );

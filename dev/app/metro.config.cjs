@@ -6,4 +6,13 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];
 config.resolver.assetExts.push('wasm');
 
+// The browser requests expo-sqlite's worker as /node_modules/..., which the dev
+// server would look up under this directory instead of the repository root.
+config.resolver.resolveRequest = (context, moduleName, platform) => {
+  const modulePath = moduleName.startsWith('./node_modules/')
+    ? path.join(root, moduleName)
+    : moduleName;
+  return context.resolveRequest(context, modulePath, platform);
+};
+
 module.exports = config;

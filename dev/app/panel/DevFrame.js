@@ -50,13 +50,13 @@ const Panel = ({isWide}) => {
 };
 
 /** The panel takes space of its own, so it never covers the app. */
-export const DevFrame = ({children}) => {
+export const DevFrame = ({isPanelVisible, children}) => {
   const isWide = useWindowDimensions().width >= 2 * PANEL_WIDTH;
   return (
     <SafeAreaProvider style={isWide && styles.wide}>
       <View style={styles.grown}>{children}</View>
       <SchemeContext value="dark">
-        <Panel isWide={isWide} />
+        {isPanelVisible && <Panel isWide={isWide} />}
       </SchemeContext>
     </SafeAreaProvider>
   );
