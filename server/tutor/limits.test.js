@@ -1,10 +1,13 @@
 import assert from 'node:assert/strict';
 import {randomUUID} from 'node:crypto';
 import {beforeEach, test} from 'node:test';
+import {HANG} from '../../test/support/scriptedModel.js';
+import {startTestServer} from '../../test/support/server.js';
 import {
   askTutor,
   fetchConversations,
   fetchTutorStatus,
+  openReplyStream,
 } from '../../test/support/tutorClient.js';
 import {startTutorFixture} from '../../test/support/tutorFixture.js';
 import {ModelError} from '../language-model/index.js';
@@ -88,4 +91,19 @@ test('retries have their own limit', async () => {
   await askTutor(client, 'Hello', {id});
   await consumeQuota(RETRY_LIMIT, RETRY_LIMIT.max);
   assert.equal((await askTutor(client, 'Hello', {id})).status, 429);
+});
+
+test('a reply that a server shutdown interrupts is refunded', async () => {
+  const {settings, clock} = server;
+  const secondServer = await startTestServer({
+    settings,
+    clock,
+    languageModel: model,
+    logger: false,
+  });
+  const secondClient = await secondServer.signIn({email: client.user.email});
+  model.script = () => ['Half a', HANG];
+  await openReplyStream(secondClient, 'Hello');
+  await secondServer.close();
+  assert.equal(await fetchRemainingCount(), 200);
 });

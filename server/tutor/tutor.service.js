@@ -28,6 +28,7 @@ const API_CODE_BY_MODEL_CODE = {
 )
 export class TutorService {
   logger = new Logger('Tutor');
+  activeTurns = new Set();
 
   constructor(model, dictionary, turns, profiles, limiter) {
     this.model = model;
@@ -52,7 +53,26 @@ export class TutorService {
       conversation: turn.conversation,
       messages: [turn.question, turn.reply].map(serializeMessage),
     });
-    const {error, ...reply} = await this.streamDeltas(turn, profile, stream);
+    const controller = new AbortController();
+    const signal = AbortSignal.any([stream.signal, controller.signal]);
+    const completion = this.runTurn({...turn, profile, signal}, stream);
+    const activeTurn = {controller, completion};
+    this.activeTurns.add(activeTurn);
+    await completion.finally(() => this.activeTurns.delete(activeTurn));
+    response.end();
+  }
+
+  /** Fails active replies while the database can still store and refund them. */
+  async beforeApplicationShutdown() {
+    const activeTurns = [...this.activeTurns];
+    for (const {controller} of activeTurns) {
+      controller.abort(new ModelError('failed', 'Aborted by server shutdown'));
+    }
+    await Promise.allSettled(activeTurns.map(({completion}) => completion));
+  }
+
+  async runTurn(turn, stream) {
+    const {error, ...reply} = await this.streamDeltas(turn, stream);
     stream.stopTimers();
 
     if (!stream.isOpen()) {
@@ -66,19 +86,19 @@ export class TutorService {
       await this.turns.refundTurn(turn);
       stream.sendEvent('error', error.getResponse());
     } else {
-      stream.sendEvent('done', await this.getStatus(user));
+      stream.sendEvent('done', await this.getStatus(turn.user));
     }
-    response.end();
   }
 
   /** Returns the reply's `{text, status}`, with an `error` if generation failed. */
-  async streamDeltas({user, conversation, history, question}, profile, stream) {
+  async streamDeltas(turn, stream) {
+    const {user, conversation, history, question, profile, signal} = turn;
     let text = '';
     try {
       const chunks = generateReply(
         {model: this.model, dictionary: this.dictionary},
         {profile, history, about: conversation.about, question: question.text},
-        {signal: stream.signal, userId: user.id},
+        {signal, userId: user.id},
       );
       for await (const chunk of chunks) {
         text += chunk;
