@@ -22,6 +22,7 @@ import {formatPercent} from './formats.js';
 import {LevelCard} from './LevelCard.js';
 import {MeLinks} from './MeLinks.js';
 import {MostMissedCard} from './MostMissedCard.js';
+import {ProfileButton} from './ProfileButton.js';
 import {SessionsCard} from './SessionsCard.js';
 import {StatTile, StatTiles} from './StatTiles.js';
 import {StrengthsCard} from './StrengthsCard.js';
@@ -86,6 +87,7 @@ export const MeScreen = () => {
   return (
     <Screen>
       <TabHeader title="Me" twin="我">
+        <ProfileButton />
         <IconButton
           icon="settings-outline"
           label="Settings"
