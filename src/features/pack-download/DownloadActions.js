@@ -22,16 +22,20 @@ const MAIN_BUTTONS = {
   installing: {title: 'Almost there', kind: 'secondary', busy: true},
 };
 
-const leaveTitleOf = ({state, installed}) => {
-  if (state === 'downloading' || state === 'verifying') {
+const getLeaveTitle = pack => {
+  if (phaseOf(pack) === 'downloading') {
     return 'Continue while it downloads';
   }
-  return installed ? 'Not now' : 'Skip and search online';
+  if (pack.state === 'downloading' || pack.state === 'verifying') {
+    return 'Continue in the meantime';
+  }
+  const canSearchOnline = !pack.installed && pack.conditions.online;
+  return canSearchOnline ? 'Skip and search online' : 'Not now';
 };
 
 export const DownloadActions = ({isSetup, onLeave}) => {
   const phase = usePack(phaseOf);
-  const leaveTitle = usePack(leaveTitleOf);
+  const leaveTitle = usePack(getLeaveTitle);
   const isDone = phase === 'installed';
   const {action, ...button} = isDone
     ? {title: isSetup ? 'Start looking up words' : 'Done', action: onLeave}

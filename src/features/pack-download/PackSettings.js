@@ -3,32 +3,32 @@ import {View} from 'react-native';
 import {hasUpdate} from '../../../core/download/index.js';
 import {Divider, ListRow} from '../../components/index.js';
 import {cancelDownload, deletePack} from './actions.js';
-import {formatPercent, formatSize, sizeOf} from './amounts.js';
+import {formatPercent, formatSize} from './amounts.js';
 import {useStatus} from './useStatus.js';
 
-const createInstalledRow = ({pack, phase}) => ({
-  icon: 'checkmark-circle-outline',
-  title: 'Installed',
-  detail:
-    `Version ${pack.installed.version}` +
-    (phase === 'installed' && hasUpdate(pack)
-      ? '. Update Cidou to get a newer one.'
-      : ''),
-  value: formatSize(pack.installed.sizeBytes),
-});
+const createInstalledRow = ({pack, phase}) => {
+  const {sizeBytes, version} = pack.installed;
+  const description = `${formatSize(sizeBytes)} · ${version}`;
+  const hasUnsupportedUpdate = phase === 'installed' && hasUpdate(pack);
+  return {
+    icon: 'checkmark-circle-outline',
+    title: 'Installed',
+    detail: hasUnsupportedUpdate
+      ? `${description}. Update Cidou to get a newer one.`
+      : description,
+  };
+};
 
-const createDownloadRow = ({pack, summary, isUnderWay}) => ({
-  icon: 'cloud-download-outline',
-  title: pack.installed ? 'Update dictionary' : 'Download dictionary',
-  ...(isUnderWay
-    ? {detail: summary, value: formatPercent(pack)}
-    : {
-        detail: pack.installed
-          ? `Version ${pack.latest.version}`
-          : 'For lookup and audio with no signal',
-        value: sizeOf(pack) && formatSize(sizeOf(pack)),
-      }),
-});
+const createDownloadRow = ({pack, summary, isUnderWay}) => {
+  const row = {
+    icon: 'cloud-download-outline',
+    title: pack.installed ? 'Update dictionary' : 'Download dictionary',
+  };
+  if (isUnderWay) {
+    return {...row, detail: summary, value: formatPercent(pack)};
+  }
+  return {...row, detail: pack.latest && formatSize(pack.latest.sizeBytes)};
+};
 
 const CANCEL_ROW = {
   icon: 'close-circle-outline',

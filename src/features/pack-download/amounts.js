@@ -1,11 +1,13 @@
 const MEGABYTE = 1_000_000;
+const NO_BREAK_SPACE = '\u00a0';
 
 const inMegabytes = bytes => (bytes / MEGABYTE).toFixed(1);
 
 export const formatSize = bytes => `${inMegabytes(bytes)} MB`;
 
 /** Rounded up, so that freeing this much is enough. */
-export const formatSpace = bytes => `${Math.ceil(bytes / MEGABYTE)} MB`;
+export const formatSpace = bytes =>
+  `${Math.ceil(bytes / MEGABYTE)}${NO_BREAK_SPACE}MB`;
 
 export const formatSpeed = bytesPerSecond => {
   const kilobytes = Math.ceil(bytesPerSecond / 1000);

@@ -3,7 +3,7 @@ import {formatDuration, formatSpace, formatSpeed, sizeOf} from './amounts.js';
 
 const FAILURE_MESSAGES = {
   space: ({bytes}) =>
-    `Not enough space. Free ${formatSpace(bytes)}, then retry. What you've downloaded is kept.`,
+    `Not enough space. Free ${formatSpace(bytes)}, then retry. Your progress is kept.`,
   storage: ({bytes}) =>
     `Couldn't save the dictionary. Check that ${formatSpace(bytes)} is free, then retry.`,
   checksum: () =>
@@ -119,7 +119,7 @@ const DESCRIBE_BY_PHASE = {
   paused: () => ({
     icon: 'pause-circle-outline',
     summary: 'Download paused',
-    message: "Paused. What you've downloaded is kept.",
+    message: 'Paused. Your progress is kept.',
   }),
   verifying: () => ({
     icon: 'shield-checkmark-outline',

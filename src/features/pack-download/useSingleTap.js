@@ -1,6 +1,6 @@
 import {useRef} from 'react';
 
-const DOUBLE_TAP_MS = 400;
+export const DOUBLE_TAP_MS = 400;
 
 /** Download turns into Pause under the finger, so a double tap's second half must not `undo` the first. */
 export const useSingleTap = (action, undo) => {
