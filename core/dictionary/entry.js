@@ -1,7 +1,7 @@
 import {decodeSenses} from '../pack/senses.js';
 import {formatReading} from '../pinyin/index.js';
 import {KEY, byRank} from '../search/indexFormat.js';
-import {spellingKey} from '../search/normalize.js';
+import {normalizeSpelling} from '../search/normalize.js';
 import {firstRanks} from '../search/ranks.js';
 import {syllablesOfReading} from '../search/typedPinyin.js';
 import {hasHanzi, spellingsIn} from '../segmentation/index.js';
@@ -51,7 +51,7 @@ const holdsReading = (longer, row) => {
 };
 
 const containingRanks = async (store, {simplified}) => {
-  const spelling = spellingKey(simplified);
+  const spelling = normalizeSpelling(simplified);
   const keys = [KEY.completions(KEY.spelling(spelling)), KEY.inside(spelling)];
   return firstRanks(
     [keys.flatMap(await store.postings(keys)).sort(byRank)],

@@ -37,7 +37,7 @@ export const openDictionary = connection => {
     words: async ids => (await store.rowsWithIds(ids)).map(toWord),
 
     annotate: async texts => {
-      const lookup = await store.lookupFor(texts);
+      const lookup = await store.createLookup(texts);
       return texts.map(text => toSentence(segment(text, lookup)));
     },
 

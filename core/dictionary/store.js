@@ -1,5 +1,5 @@
 import {COMPLETIONS_MARK, KEY, decodePostings} from '../search/indexFormat.js';
-import {spellingKey} from '../search/normalize.js';
+import {normalizeSpelling} from '../search/normalize.js';
 import {firstRanks} from '../search/ranks.js';
 import {spellingsIn, toSimplified} from '../segmentation/index.js';
 
@@ -82,7 +82,9 @@ export const createStore = connection => {
 
   /** A map from each spelling that is a headword to its rows, the everyday one first. */
   const spelled = async spellings => {
-    const keys = spellings.map(spelling => KEY.spelling(spellingKey(spelling)));
+    const keys = spellings.map(spelling =>
+      KEY.spelling(normalizeSpelling(spelling)),
+    );
     const lists = keys.map(await postings(keys));
     const found = await rows(firstRanks(lists, Infinity));
     return new Map(
@@ -95,8 +97,8 @@ export const createStore = connection => {
     );
   };
 
-  /** The lookup that segmenting these texts needs, whichever scripts they mix. */
-  const lookupFor = async texts => {
+  /** Prefetches the words of `texts`, in any mix of scripts, and returns the lookup for `segment`. */
+  const createLookup = async texts => {
     const spellings = spellingsIn(texts);
     const found = await spelled(spellings);
     const lookup = spelling => found.get(spelling);
@@ -118,7 +120,7 @@ export const createStore = connection => {
     postings,
     rows,
     spelled,
-    lookupFor,
+    createLookup,
     rowsWithIds: async ids => (await readEach(ROWS_BY_ID, ids)).map(toRow),
     studyRows: ({afterRank, hskLevel, limit}) =>
       hskLevel

@@ -1,6 +1,6 @@
 import {splitHeadword, segment, toSimplified} from '../segmentation/index.js';
 import {KEY, byCost, byRank, costOfRank} from './indexFormat.js';
-import {cleanQuery, spellingKey, visibleText} from './normalize.js';
+import {cleanQuery, normalizeSpelling, visibleText} from './normalize.js';
 import {dedupeRows, firstRanks, firstRows} from './ranks.js';
 import {readingCost} from './readingMatch.js';
 import {lettersOfReading, parseTypedPinyin} from './typedPinyin.js';
@@ -16,8 +16,8 @@ const spellingKeys = spelling => [
 ];
 
 /** Exact matches, headwords that start with the spelling, and those that hold it. */
-const spellingMatches = (postingsOf, spelling) => {
-  const [exact, completions, inside] = spellingKeys(spelling).map(postingsOf);
+const spellingMatches = (getPostings, spelling) => {
+  const [exact, completions, inside] = spellingKeys(spelling).map(getPostings);
   return [exact, completions.sort(byRank), inside];
 };
 
@@ -48,12 +48,12 @@ const searchMixed = async (store, typed, lookup) => {
     keys,
     [...keys, ...leadingHanzi.map(KEY.spelling)].map(KEY.completions),
   ];
-  const postingsOf = await store.postings(tiers.flat());
+  const getPostings = await store.postings(tiers.flat());
   const rows = await store.rows(
-    firstRanks(tiers.flat().map(postingsOf), Infinity),
+    firstRanks(tiers.flat().map(getPostings), Infinity),
   );
   const matching = tier =>
-    firstRanks(tier.map(postingsOf), Infinity)
+    firstRanks(tier.map(getPostings), Infinity)
       .map(rank => ({rank, cost: readingCost(typed, rows.get(rank))}))
       .filter(({cost}) => cost !== null)
       .map(({rank, cost}) => ({rank, cost: cost + costOfRank(rank)}))
@@ -75,13 +75,13 @@ const appendParts = async (store, rows) => {
   if (!isCompound(first)) {
     return rows;
   }
-  const lookup = await store.lookupFor([first.simplified]);
+  const lookup = await store.createLookup([first.simplified]);
   return dedupeRows([...rows, ...splitHeadword(first, lookup)]);
 };
 
 /** Searches text with hanzi. `segments` comes back when it is several words. */
 export const searchHanzi = async (store, text) => {
-  const spelling = spellingKey(text);
+  const spelling = normalizeSpelling(text);
   const mayBeHeadword = spelling.length <= LONGEST_HEADWORD;
   const asTyped = spellingMatches(
     await store.postings(mayBeHeadword ? spellingKeys(spelling) : []),
@@ -92,7 +92,7 @@ export const searchHanzi = async (store, text) => {
   }
 
   const sentence = visibleText(text).trim();
-  const lookup = await store.lookupFor([sentence]);
+  const lookup = await store.createLookup([sentence]);
   const typed = mayBeHeadword ? parseTypedPinyin(cleanQuery(text)) : null;
   if (typed?.units.some(unit => !unit.isHanzi)) {
     const rows = await searchMixed(store, typed, lookup);
@@ -105,17 +105,17 @@ export const searchHanzi = async (store, text) => {
   const words = segments.map(({entry}) => entry).filter(Boolean);
   const simplified = toSimplified(spelling, lookup);
   const sounds = typed ? soundKeys(typed, lookup) : [];
-  const postingsOf = await store.postings(
+  const getPostings = await store.postings(
     mayBeHeadword ? [...spellingKeys(simplified), ...sounds] : [],
   );
-  const [exact, completions, inside] = spellingMatches(postingsOf, simplified);
+  const [exact, completions, inside] = spellingMatches(getPostings, simplified);
   const headwords = await firstRows(store, [
     exact,
     asTyped[1],
     completions,
     inside,
   ]);
-  const homophones = (await firstRows(store, sounds.map(postingsOf)))
+  const homophones = (await firstRows(store, sounds.map(getPostings)))
     .filter(row => !row.sensitive && differsByOneCharacter(simplified, row))
     .slice(0, MOST_HOMOPHONES);
   if (headwords.length > 0) {

@@ -1,6 +1,6 @@
 import {planEnglish} from './english/plan.js';
 import {KEY, MAX_RESULTS, byCost, costOfRank} from './indexFormat.js';
-import {spellingKey} from './normalize.js';
+import {normalizeSpelling} from './normalize.js';
 import {firstRanks} from './ranks.js';
 import {MISMATCH_COST, otherReadingCost, readingCost} from './readingMatch.js';
 import {parseTypedPinyin} from './typedPinyin.js';
@@ -51,7 +51,7 @@ const interleaveMatches = (pinyin, english, typed) => {
 
 /** Returns the `exact` and `partial` matches of `query` as English or as a headword (996). */
 const rankWrittenMatches = (query, english, getPostings) => {
-  const key = KEY.spelling(spellingKey(query));
+  const key = KEY.spelling(normalizeSpelling(query));
   const costOffset = /\d/.test(query)
     ? -MISMATCH_COST
     : LATIN_HEADWORD_COST_OFFSET;
@@ -85,7 +85,7 @@ export const searchLatin = async (store, query) => {
   const englishPlan = planEnglish(query);
   const pinyinKey = KEY.pinyin(typed?.letters ?? '');
   const chineseKeys = [
-    KEY.spelling(spellingKey(query)),
+    KEY.spelling(normalizeSpelling(query)),
     ...(typed ? [pinyinKey] : []),
   ];
   const getPostings = await store.postings([

@@ -2,7 +2,7 @@ import {numberedReading, plainPinyin} from '../pinyin/index.js';
 import {hasHanzi} from '../segmentation/index.js';
 import {listWordForms} from './english/forms.js';
 import {tokenizeEnglish, parsePhrase} from './english/phrase.js';
-import {cleanQuery, spellingKey} from './normalize.js';
+import {cleanQuery, normalizeSpelling} from './normalize.js';
 import {readingCost} from './readingMatch.js';
 import {parseTypedPinyin} from './typedPinyin.js';
 
@@ -17,18 +17,18 @@ const perWord = compute => {
   };
 };
 
-const spellingsOf = perWord(({simplified, traditional}) =>
-  [simplified, traditional ?? simplified].map(spellingKey),
+const getSpellings = perWord(({simplified, traditional}) =>
+  [simplified, traditional ?? simplified].map(normalizeSpelling),
 );
 const lettersOf = perWord(({pinyin}) => plainPinyin(pinyin ?? ''));
 const readingOf = perWord(({pinyin}) => numberedReading(pinyin ?? ''));
-const glossOf = perWord(
+const getGlossWords = perWord(
   ({gloss}) => ` ${tokenizeEnglish(gloss ?? '').join(' ')} `,
 );
 
 // Each character may be typed in either script.
 const holdsSpelling = (word, spelling) => {
-  const [simplified, traditional] = spellingsOf(word);
+  const [simplified, traditional] = getSpellings(word);
   for (let start = 0; start + spelling.length <= simplified.length; start++) {
     let at = 0;
     while (
@@ -67,7 +67,7 @@ const soundMatcher = typed => {
       return lettersOf(word).includes(typed.letters);
     }
     return syllables.some((_, start) => {
-      const [simplified, traditional] = spellingsOf(word).map(spelling =>
+      const [simplified, traditional] = getSpellings(word).map(spelling =>
         spelling.slice(start),
       );
       const reading = syllables.slice(start).join(' ');
@@ -76,23 +76,25 @@ const soundMatcher = typed => {
   };
 };
 
-const glossMatcher = query => {
+const createGlossMatcher = query => {
   const needles = parsePhrase(tokenizeEnglish(query)).words.map(typed => [
     ` ${typed}`,
     ...listWordForms(typed).map(({word}) => ` ${word} `),
   ]);
   return word =>
     needles.length > 0 &&
-    needles.every(forms => forms.some(form => glossOf(word).includes(form)));
+    needles.every(forms =>
+      forms.some(form => getGlossWords(word).includes(form)),
+    );
 };
 
 const createMatcher = text => {
   const query = cleanQuery(text);
-  const spelling = spellingKey(query);
+  const spelling = normalizeSpelling(query);
   const typed = /[a-z]/.test(query.normalize('NFD')) && parseTypedPinyin(query);
   const matchers = [
     word => holdsSpelling(word, spelling),
-    !hasHanzi(query) && glossMatcher(query),
+    !hasHanzi(query) && createGlossMatcher(query),
     typed && soundMatcher(typed),
   ].filter(Boolean);
   return word => matchers.some(matches => matches(word));

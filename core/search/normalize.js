@@ -17,8 +17,8 @@ export const cleanQuery = text =>
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 
-/** How a headword is looked up: without punctuation, unless that is all of it (%). */
-export const spellingKey = text => {
+/** Returns the lookup form of `text`: without punctuation, unless it has nothing else (%). */
+export const normalizeSpelling = text => {
   if (/^[一-鿿]+$/.test(text)) {
     return text;
   }

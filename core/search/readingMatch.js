@@ -62,7 +62,7 @@ const vowelCost = (typedUmlaut, {letters, hasUmlaut}) => {
   return hasUmlaut ? COSTS.uForUmlaut : COSTS.wrongVowel;
 };
 
-const costOfReading = ({units, hasTones}, reading, word) => {
+const computeMatchCost = ({units, hasTones}, reading, word) => {
   const syllables = syllablesOfReading(reading);
   let cost = 0;
   let at = 0;
@@ -116,10 +116,10 @@ export const otherReadingCost = word =>
  * reading: 0 when every typed tone, ü and break fits, null when the letters don't.
  */
 export const readingCost = (typed, word) => {
-  const main = costOfReading(typed, word.reading, word);
+  const main = computeMatchCost(typed, word.reading, word);
   const taiwan =
     main !== 0 && word.taiwanReading
-      ? costOfReading(typed, word.taiwanReading, word)
+      ? computeMatchCost(typed, word.taiwanReading, word)
       : null;
   return taiwan === null
     ? main

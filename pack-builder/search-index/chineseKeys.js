@@ -1,6 +1,6 @@
 import {numberedReading} from '../../core/pinyin/index.js';
 import {KEY, MAX_RESULTS} from '../../core/search/indexFormat.js';
-import {spellingKey} from '../../core/search/normalize.js';
+import {normalizeSpelling} from '../../core/search/normalize.js';
 import {lettersOfReading} from '../../core/search/typedPinyin.js';
 import {hasHanzi} from '../../core/segmentation/index.js';
 import {appendToList, packPosting} from './postingLists.js';
@@ -15,7 +15,7 @@ export const buildSpellingLists = entries => {
     const addSpelling = (spelling, cost) =>
       appendToList(
         lists,
-        KEY.spelling(spellingKey(spelling)),
+        KEY.spelling(normalizeSpelling(spelling)),
         packPosting(frequencyRank, cost),
       );
     new Set([simplified, traditional]).forEach(spelling =>
