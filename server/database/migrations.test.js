@@ -1,6 +1,5 @@
 import assert from 'node:assert/strict';
 import {after, before, test} from 'node:test';
-import {Logger} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {createTestDatabase} from '../../test/support/database.js';
 import {startTestServer} from '../../test/support/server.js';
@@ -10,13 +9,11 @@ let servers;
 let dataSource;
 
 before(async () => {
-  // Nest warns about two default data sources in one process.
-  Logger.overrideLogger(false);
   database = await createTestDatabase();
   const settings = {databaseUrl: database.url};
   servers = await Promise.all([
-    startTestServer({settings, logger: false}),
-    startTestServer({settings, logger: false}),
+    startTestServer({settings}),
+    startTestServer({settings}),
   ]);
   dataSource = servers[0].app.get(DataSource);
 });

@@ -1,5 +1,6 @@
 import {useMutation} from '@tanstack/react-query';
 import {useState} from 'react';
+import {StyleSheet} from 'react-native';
 import {TRIAL_DAYS} from '../../../core/access/index.js';
 import {DAILY_GOAL} from '../../../core/validation/onboarding.js';
 import {Button, Notice, Text} from '../../components/index.js';
@@ -50,13 +51,17 @@ export const OnboardingScreen = () => {
       step="goal"
       title="Set your pace"
       message="How many new words a day? You can change it in Settings."
-      choice={<GoalChoice goal={dailyNewGoal} onChange={setDailyNewGoal} />}>
+      choice={
+        <>
+          <GoalChoice goal={dailyNewGoal} onChange={setDailyNewGoal} />
+          <Text variant="small" color="muted" center style={styles.trialNote}>
+            {hadTrialBefore
+              ? 'You had the free trial with an earlier account. You can subscribe, or restore a purchase.'
+              : 'No card is needed, and nothing is charged when the trial ends.'}
+          </Text>
+        </>
+      }>
       {finishing.error && <Notice error message={finishing.error.message} />}
-      <Text variant="small" color="muted" center>
-        {hadTrialBefore
-          ? 'You had the free trial with an earlier account. You can subscribe, or restore a purchase.'
-          : 'No card is needed, and nothing is charged when the trial ends.'}
-      </Text>
       <Button
         title={hadTrialBefore ? 'Finish' : `Start ${TRIAL_DAYS}-day free trial`}
         busy={finishing.isPending}
@@ -66,3 +71,5 @@ export const OnboardingScreen = () => {
     </Step>
   );
 };
+
+const styles = StyleSheet.create({trialNote: {marginTop: 'auto'}});

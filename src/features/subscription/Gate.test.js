@@ -1,6 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {Text} from 'react-native';
 import {renderInStack} from '../../../test/jest/renderInStack.js';
+import {stubApi} from '../../../test/jest/stubApi.js';
 import {
   createEntitlement,
   moveDeviceClock,
@@ -8,7 +9,9 @@ import {
   signInWithEntitlement,
   stubEntitlement,
 } from '../../../test/jest/subscriptionFixtures.js';
+import {http} from '../../services/http/index.js';
 import {Gate} from './Gate.js';
+import {watchSubscription} from './state/watchSubscription.js';
 
 const TRIAL = createEntitlement({status: 'trial', daysLeft: 7});
 const MONTHLY = {status: 'active', plan: 'monthly', daysLeft: 30};
@@ -79,4 +82,17 @@ test('the server time corrects a device clock that jumped forward', async () => 
 test('the trial works with billing=null', async () => {
   await renderGate(TRIAL, null);
   await expectContent();
+});
+
+test('a 402 response shows the paywall before the device clock expires the trial', async () => {
+  await renderGate(TRIAL);
+  const stopWatching = await act(async () => watchSubscription());
+  stubApi({
+    '/tutor/messages': () => ({status: 402}),
+    '/me/entitlement': () => ({data: {...TRIAL, status: 'expired'}}),
+  });
+
+  await act(() => Promise.allSettled([http.post('/tutor/messages')]));
+  stopWatching();
+  await expectPaywall();
 });

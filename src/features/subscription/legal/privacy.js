@@ -12,7 +12,7 @@ export const PRIVACY = [
   {
     title: 'Who sees it',
     twin: '分享',
-    text: 'Study partners see your name, photo, streak and word count. Your number or address goes to the carrier of your sign-in code. Cidou has no advertising or tracking, and your data is not sold.',
+    text: 'Study partners see your name, photo, streak and word count. Your number or address goes to the carrier of your sign-in code. Tutor messages and scanned text go to the language model that answers them. Cidou has no advertising or tracking, and your data is not sold.',
   },
   {
     title: 'Deleting your account',
