@@ -1,206 +1,188 @@
-// Each test sees the simplified words on both sides ('' at the edge of a clause)
-// and their glosses, which tell verbs ("to …") from other words.
+import {
+  NUMBER,
+  PRONOUN,
+  isAfterAuxiliary,
+  isAfterCount,
+  isAfterDegree,
+  isBeforeAspect,
+  isBeforeVerb,
+  isClauseEnd,
+  isClauseStart,
+  matchAll,
+  matchAlways,
+  matchAny,
+  matchClause,
+  matchNext,
+  matchNone,
+  matchPrevious,
+} from './contextMatchers.js';
+import {PARTICLE_RULES} from './particleRules.js';
 
-const oneOf = words => new RegExp(`^(${words.split(/\s+/).join('|')})$`);
-const test = (side, pattern) => context => pattern.test(context[side]);
-const after = words => test('before', oneOf(words));
-const before = words => test('next', oneOf(words));
-const inClause = pattern => test('clause', pattern);
-const any =
-  (...tests) =>
-  context =>
-    tests.some(holds => holds(context));
-const all =
-  (...tests) =>
-  context =>
-    tests.every(holds => holds(context));
-const not = holds => context => !holds(context);
-const otherwise = () => true;
-
-const PRONOUN = '[我你您他她它咱]们? 大家 自己 谁';
-const NUMBER = '.*[\\d一二两三四五六七八九十百千万几半]';
-const DEGREE =
-  '很 太 真 挺 更 最 好 多 非常 特别 比较 这么 那么 有点儿? 越来越 够 十分';
-
-const startsClause = test('before', /^$/);
-const endsClause = test('next', /^$/);
-const afterVerb = test('glossBefore', /^(\([^)]*\) )*to /);
-const beforeVerb = test('glossNext', /(^|[;)] )to /);
-const afterCount = after(`${NUMBER} 这 那 哪 每 某 整`);
-const afterDegree = after(DEGREE);
-const beforeAspect = before('了 着 过 一下 一 起来 完 到');
-const afterAuxiliary = after(
-  `${PRONOUN} 会 要 想 能 可以 在 正在 去 来 请 别 不 没 再 喜欢 学`,
-);
-
-/** For a word with several readings, the first rule that holds chooses one. */
+/** Maps a word with several readings to `[reading, matcher]` pairs. The first match wins. */
 export const READING_RULES = new Map(
   Object.entries({
-    得: [
-      ['de2', before('了 过 第.* 奖 病 感冒 癌症? 满分 冠军')],
-      [
-        'dei3',
-        all(
-          not(endsClause),
-          any(
-            startsClause,
-            after(
-              `${PRONOUN} 还 就 都 也 又 总 可 非 必须 可能 一定 现在 [今明每]天 但是? 所以 恐怕 还是 真的?`,
-            ),
-          ),
-        ),
-      ],
-      ['de5', otherwise],
-    ],
-    地: [
-      [
-        'di4',
-        any(
-          startsClause,
-          endsClause,
-          afterCount,
-          after('块 片 的 在 到 把 从 了 扫 拖 种 满 亩 该 此'),
-          before('上 里 下 的 是 很'),
-        ),
-      ],
-      ['de5', otherwise],
-    ],
-    了: [
-      ['liao3', all(after('不 得'), not(test('clause', /^[不得]了/)))],
-      ['le5', otherwise],
-    ],
-    不了: [['bu4 liao3', not(startsClause)]],
-    着: [
-      ['zhao2', any(after('睡 找 猜 点 不 得'), before('火 凉'))],
-      ['zhe5', otherwise],
-    ],
-    过: [
-      ['guo5', after('去 来 学 想 喜欢')],
-      [
-        'guo4',
-        any(
-          afterAuxiliary,
-          before('得 着'),
-          after('走 跑 飞 游 跳 爬 流 驶 转 跨 绕 翻'),
-        ),
-      ],
-      ['guo5', afterVerb],
-    ],
+    ...PARTICLE_RULES,
     还: [
       [
         'huan2',
-        any(
-          all(endsClause, not(startsClause)),
-          before('给 钱 书 债 了 回.? 清 贷款 车 你 我 他 她 的'),
+        matchAny(
+          matchAll(isClauseEnd, matchNone(isClauseStart)),
+          matchNext('给 钱 书 债 了 回.? 清 贷款 车 你 我 他 她 的'),
         ),
       ],
-      ['hai2', otherwise],
+      ['hai2', matchAlways],
     ],
     长: [
-      ['chang2', afterDegree],
+      ['chang2', matchAny(isAfterDegree, matchPrevious('变 拉 留'))],
       [
         'zhang3',
-        before('得 着 了 出.? 满 高 胖 成 在 大 到 什么.? 这样 草 痘.?'),
+        matchNext(
+          '得 着 了 出.? 满 高 胖 成 在 大 到 什么.? 这样 草 痘.? 胡子 不大',
+        ),
       ],
-      ['chang2', otherwise],
+      ['chang2', matchAlways],
     ],
     只: [
       [
         'zhi3',
-        all(after('这 那'), any(beforeVerb, before('是 能 会 要 有 不过'))),
+        matchAll(
+          matchPrevious('这 那'),
+          matchAny(isBeforeVerb, matchNext('是 能 会 要 有 不过')),
+        ),
       ],
       [
         'zhi1',
-        any(afterCount, all(after('有 是 了 像 养 多少'), not(beforeVerb))),
+        matchAny(
+          isAfterCount,
+          matchAll(
+            matchPrevious('有 是 了 像 养 多少'),
+            matchNone(isBeforeVerb),
+          ),
+        ),
       ],
-      ['zhi3', otherwise],
+      ['zhi3', matchAlways],
     ],
     行: [
-      ['hang2', all(any(afterCount, after('第.+ 各')), not(before('吗 不.*')))],
-      ['xing2', otherwise],
+      [
+        'hang2',
+        matchAll(
+          matchAny(isAfterCount, matchPrevious('第.+ 各')),
+          matchNone(matchNext('吗 不.*')),
+        ),
+      ],
+      ['xing2', matchAlways],
     ],
     为: [
       [
         'wei2',
-        any(
-          after(
-            '.?[称视选变改分评转化译定列] 命名 定义 任命 之 约 较 最 极 广 翻译',
+        matchAny(
+          matchPrevious(
+            '.?[称视选变改分评转化译定列] 命名 定义 任命 之 约 较 最 极 广 翻译 意 名 皆 均 即',
           ),
-          inClause(/(^|[^可所])以[^前后].*为/),
+          matchClause(/(^|[^电])[视称选](.|.[^因以认成作].?)为/),
+          matchClause(/(^|[^可所])以[^前后].*为/),
         ),
       ],
-      ['wei4', otherwise],
+      ['wei4', matchAlways],
     ],
     干: [
       [
         'gan1',
-        any(
-          afterDegree,
-          after('晒 擦 吹 烘 晾 变 弄 拧 口 喝 哭'),
-          before('衣服 毛巾 透'),
+        matchAny(
+          matchAll(isAfterDegree, matchNone(matchPrevious('这么 那么 好'))),
+          matchPrevious('晒 擦 吹 烘 晾 变 弄 拧 口 喝 哭'),
+          matchNext('衣服 毛巾 透'),
         ),
       ],
-      ['gan4', otherwise],
+      ['gan4', matchAlways],
     ],
     种: [
-      ['zhong3', any(afterCount, after('有 各 多 是'))],
+      ['zhong3', matchAny(isAfterCount, matchPrevious('有 各 多 是'))],
       [
         'zhong4',
-        any(beforeAspect, afterAuxiliary, before('树 花 菜 在 满 下')),
+        matchAny(
+          isBeforeAspect,
+          isAfterAuxiliary,
+          matchNext('树 花 菜 茶 瓜 草.? 在 满 下'),
+        ),
       ],
     ],
-    重: [['chong2', before('做 写 来 读 说 建 装 考 试 启 拍')]],
-    教: [['jiao1', otherwise]],
+    重: [['chong2', matchNext('做 写 来 读 说 建 装 考 试 启 拍 见 刷')]],
+    教: [['jiao1', matchAlways]],
     数: [
-      ['shu3', any(beforeAspect, afterAuxiliary, before('数 羊 钱'))],
-      ['shu4', otherwise],
+      ['shu4', matchNext('[个次年天十百千万].* 小时')],
+      [
+        'shu3',
+        matchAny(isBeforeAspect, isAfterAuxiliary, matchNext('数 羊 钱')),
+      ],
+      ['shu4', matchAlways],
     ],
-    觉: [['jiao4', inClause(/睡.*觉/)]],
-    空: [['kong4', any(after('有 没 没有 抽'), before('出.?'))]],
+    觉: [['jiao4', matchClause(/睡.*觉/)]],
+    空: [
+      ['kong4', matchAny(matchPrevious('有 没 没有 抽'), matchNext('出.?'))],
+    ],
     背: [
-      ['bei1', before('着 起 上了 .?包 行李 孩子')],
-      ['bei4', otherwise],
+      ['bei1', matchNext('着 起 上了 .?包 行李 孩子')],
+      ['bei4', matchAlways],
     ],
     倒: [
       [
         'dao4',
-        any(
-          before('是 也 不 着 过来 掉 进 入 出 满 点儿? 觉得'),
-          inClause(/倒.*[水茶酒杯奶啡圾]/),
+        matchAny(
+          matchNext('是 也 不 着 过来 掉 进 入 出 满 点儿? 觉得'),
+          matchClause(/倒.*[水茶酒杯奶啡圾]/),
         ),
       ],
-      ['dao3', otherwise],
+      ['dao3', matchAlways],
     ],
-    弹: [['tan2', any(afterAuxiliary, beforeAspect, before('得 .?琴 吉他'))]],
-    调: [['tiao2', before('[高低大小好成慢快亮暗] 一下')]],
-    假: [['jia4', inClause(/[请放休].*假|[天周]的?假$/)]],
+    弹: [
+      [
+        'tan2',
+        matchAny(isAfterAuxiliary, isBeforeAspect, matchNext('得 .?琴 吉他')),
+      ],
+    ],
+    调: [['tiao2', matchNext('[高低大小好成慢快亮暗] 一下')]],
+    假: [['jia4', matchClause(/[请放休].*假|[天周]的?假$/)]],
     发: [
-      ['fa4', after('黑 白 金 红 长 短 卷')],
-      ['fa1', otherwise],
+      ['fa4', matchPrevious('黑 白 金 红 长 短 卷')],
+      ['fa1', matchAlways],
     ],
-    量: [['liang2', any(afterAuxiliary, beforeAspect, before('体温 血压'))]],
-    系: [['ji4', before('好 上 着 紧 鞋带 领带 安全带')]],
+    量: [
+      [
+        'liang2',
+        matchAny(isAfterAuxiliary, isBeforeAspect, matchNext('体温 血压')),
+      ],
+    ],
+    系: [
+      [
+        'ji4',
+        matchAny(
+          matchNext('好 上 着 紧 鞋'),
+          matchClause(/系.*(鞋|领|安全|皮|腰)带/),
+        ),
+      ],
+    ],
     待: [
       [
         'dai1',
-        any(before(`在 了 着 多久 多长.* 一会儿? ${NUMBER}.?`), afterAuxiliary),
+        matchAny(
+          matchNext(`在 了 着 多久 多长.* 一会儿? ${NUMBER}.?`),
+          isAfterAuxiliary,
+        ),
       ],
     ],
     处: [
-      ['chu3', before('在 得')],
-      ['chu4', otherwise],
+      ['chu3', matchNext('在 得')],
+      ['chu4', matchAlways],
     ],
-    儿: [
-      [
-        'r5',
-        all(not(startsClause), not(afterCount), not(after('我 的 小 有 生'))),
-      ],
-    ],
-    卷: [['juan4', afterCount]],
-    扇: [['shan4', afterCount]],
-    啊: [
-      ['a5', not(startsClause)],
-      ['a1', otherwise],
-    ],
+    炸: [['zha2', matchClause(/炸.{0,3}([鸡鱼肉虾薯]|土豆|红薯|丸子)/)]],
+    盛: [['cheng2', matchNext('饭 汤 菜 水 着 满 碗 一 点儿?')]],
+    载: [['zai4', matchNext(`${PRONOUN} 着 人 货 客`)]],
+    缝: [['feng2', matchAny(isBeforeAspect, matchNext('好 衣服 扣子'))]],
+    转: [['zhuan4', matchClause(/转.{0,3}圈|[绕围]着.*转/)]],
+    落: [['la4', matchClause(/把.*落[在下]/)]],
+    冲: [['chong4', matchNext(`${PRONOUN} 着`)]],
+    卷: [['juan4', isAfterCount]],
+    扇: [['shan4', isAfterCount]],
   }),
 );
