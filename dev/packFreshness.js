@@ -3,6 +3,7 @@ import {
   mkdirSync,
   readFileSync,
   readdirSync,
+  rmSync,
   writeFileSync,
 } from 'node:fs';
 import path from 'node:path';
@@ -73,23 +74,34 @@ const withLock = async (file, work) => {
   }
 };
 
-/** Calls `build` unless the folder's pack came from the same `inputs`. Processes take turns. */
+/** Removes superseded packs and the workspaces of interrupted builds. */
+const removeStaleOutputs = ({directory, file}) => {
+  for (const name of readdirSync(directory)) {
+    const isOutput = name.endsWith('.sqlite') || name.startsWith('.building-');
+    if (isOutput && name !== path.basename(file)) {
+      rmSync(path.join(directory, name), {recursive: true});
+    }
+  }
+};
+
+/** Calls `build`, under an inter-process lock, unless the pack in `directory` has the same `inputs`. */
 export const buildIfStale = ({directory, inputs, build}) => {
   mkdirSync(directory, {recursive: true});
   const stampFile = path.join(directory, STAMP_FILE);
-  const stampOf = pack => `${inputs} ${pack.manifest.sha256}`;
+  const formatStamp = pack => `${inputs} ${pack.manifest.sha256}`;
 
   return withLock(path.join(directory, '.lock'), async () => {
     const current = currentPack(directory);
     if (
       current &&
       existsSync(stampFile) &&
-      readFileSync(stampFile, 'utf8') === stampOf(current)
+      readFileSync(stampFile, 'utf8') === formatStamp(current)
     ) {
       return current;
     }
     const built = await build();
-    writeFileSync(stampFile, stampOf(built));
+    writeFileSync(stampFile, formatStamp(built));
+    removeStaleOutputs(built);
     return built;
   });
 };
