@@ -14,12 +14,12 @@ import {writeMeta, writeTables} from './write/tables.js';
 
 const populateDatabase = async (
   database,
-  {sources, voice, cacheDirectory, log},
+  {sources, voice, cacheDirectory, log, signal},
 ) => {
   log('Merging words');
   const compiled = compileEntries(sources);
   // Worker threads encode concurrently. The empty handler defers a rejection to the await below.
-  const clips = encodeAudio({entries: compiled, voice, cacheDirectory});
+  const clips = encodeAudio({entries: compiled, voice, cacheDirectory, signal});
   clips.catch(() => {});
 
   log('Linking examples');
@@ -60,15 +60,22 @@ export const buildPack = async ({directory, log = () => {}, ...inputs}) => {
   const workspace = mkdtempSync(path.join(directory, '.building-'));
   const file = path.join(workspace, 'pack');
   const database = new Database(file);
+  const controller = new AbortController();
   try {
     database.pragma('journal_mode = MEMORY');
-    await populateDatabase(database, {...inputs, log});
+    await populateDatabase(database, {
+      ...inputs,
+      log,
+      signal: controller.signal,
+    });
     database.exec('VACUUM');
     const version = `${inputs.sources.cedict.date}-${sha256(readFileSync(file)).slice(0, 10)}`;
     writeMeta(database, {version});
     database.close();
     return publishPack(file, {directory, version});
   } finally {
+    // After a failure, the audio workers would keep the process alive for minutes.
+    controller.abort();
     database.close();
     rmSync(workspace, {recursive: true, force: true});
   }

@@ -3,6 +3,7 @@ import {mergeEntries} from './entries/index.js';
 import {applyGlosses} from './entries/ownContent.js';
 import {chooseExamples} from './examples/chooseExamples.js';
 import {parseSentences} from './examples/parseSentences.js';
+import {createTranslationMatcher} from './examples/translationEvidence.js';
 import {rankEntries, rerankByUse} from './rank/index.js';
 
 /** Returns the finished entries, ranked by the frequency lists. */
@@ -15,13 +16,14 @@ export const compileEntries = sources => {
 
 /** Links the entries to their example sentences, and assigns their final ranks. */
 export const linkExamples = (compiledEntries, sources) => {
-  const sentences = parseSentences(compiledEntries, sources);
+  const isTranslated = createTranslationMatcher();
+  const sentences = parseSentences(compiledEntries, sources, isTranslated);
   const entries = rerankByUse(compiledEntries, sentences);
   for (const entry of entries) {
     entry.measureWords = entry.measureWordEntries.map(
       word => word.frequencyRank,
     );
   }
-  chooseExamples(entries, sentences);
+  chooseExamples(entries, sentences, isTranslated);
   return {entries, sentences};
 };

@@ -14,7 +14,7 @@ import {
 } from '../../core/speech/index.js';
 import {connectSync} from '../../core/sql/index.js';
 import {decodeMp3, pitchContour} from '../../test/support/sound.js';
-import {countAudio, recordedVoice, writeAudio} from './index.js';
+import {countAudio, encodeAudio, recordedVoice, writeClips} from './index.js';
 import {durationOf, levelsOf} from './signal.js';
 
 // The recordings are hums. Their pitch tells the speaker and the tone.
@@ -78,11 +78,12 @@ const writeRecordings = async () => {
 
 const build = async cache => {
   const built = new Database(':memory:');
-  await writeAudio(built, {
+  const clips = await encodeAudio({
     entries: ENTRIES,
     voice: recordedVoice(root),
     cacheDirectory: join(root, cache),
   });
+  writeClips(built, clips);
   return built;
 };
 

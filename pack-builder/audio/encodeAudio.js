@@ -46,7 +46,7 @@ const batchesOf = (recipes, voice, directory) => {
     });
 };
 
-const encodeInWorkers = async (batches, {loaderUrl}) => {
+const encodeInWorkers = async (batches, {loaderUrl}, signal) => {
   const count = Math.min(availableParallelism(), MOST_WORKERS, batches.length);
   const workers = Array.from({length: count}, (_, worker) => {
     const share = batches.filter((batch, index) => index % count === worker);
@@ -56,14 +56,21 @@ const encodeInWorkers = async (batches, {loaderUrl}) => {
     });
   });
   try {
-    await Promise.all(workers.map(worker => once(worker, 'exit')));
+    await Promise.all(workers.map(worker => once(worker, 'exit', {signal})));
   } finally {
     await Promise.all(workers.map(worker => worker.terminate()));
   }
 };
 
-/** `[{names, bytes}]`. Its workers start at once and leave this thread free. */
-export const encodeAudio = async ({entries, voice, cacheDirectory}) => {
+/**
+ * Resolves to the `{names, bytes}` clips for `entries` and any text made of them.
+ * Workers start synchronously and terminate when `signal` aborts.
+ *
+ * `voice` is `{id, credits, batchCount, loaderUrl, catalogue, fingerprintOf}`.
+ * `catalogue(entries)` names the source of each whole word and of each speaker's
+ * syllables, and the module at `loaderUrl` decodes sources in a worker.
+ */
+export const encodeAudio = async ({entries, voice, cacheDirectory, signal}) => {
   const directory = join(cacheDirectory, 'audio');
   mkdirSync(directory, {recursive: true});
   const recipes = recipesOf(planClips(entries, voice), voice);
@@ -71,6 +78,7 @@ export const encodeAudio = async ({entries, voice, cacheDirectory}) => {
   await encodeInWorkers(
     batches.filter(({file}) => !existsSync(file)),
     voice,
+    signal,
   );
   return batches.flatMap(batch =>
     readBatch(batch.file).map((bytes, index) => ({

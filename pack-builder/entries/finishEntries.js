@@ -1,13 +1,13 @@
 import {formatReading} from '../../core/pinyin/index.js';
 import {bySimplified, unique} from '../collections.js';
-import {glossOf} from './gloss.js';
-import {isSexual, registerOf} from './labels.js';
+import {extendGloss, removeParentheticals, splitMeanings} from './gloss.js';
 import {
   findReferenced,
   hasNotation,
   referencesIn,
   replaceReferences,
 } from './references.js';
+import {summarizeSenses} from './summarizeSenses.js';
 import {createPinyinWriter} from './wordPinyin.js';
 
 const MAX_BORROWED_SENSES = 4;
@@ -53,20 +53,20 @@ const withLinks = (sense, entry, spellings) => {
   };
 };
 
-const summarizeSenses = entry => {
-  const main = entry.senses.filter(sense => !sense.isSideSense);
-  const meanings = main.filter(sense => !sense.pointer);
-  const hasSensitiveSense = meanings.some(sense => sense.sensitive);
-  const flagged = meanings.filter(
-    sense => sense.sensitive || (hasSensitiveSense && isSexual(sense)),
-  );
-  // One vulgar side sense does not hide an everyday word.
-  entry.sensitive = main[0].sensitive
-    ? flagged.length * 2 >= meanings.length
-    : flagged.length * 2 > meanings.length;
-  const shown = main.filter(sense => entry.sensitive || !sense.sensitive);
-  entry.register = registerOf(shown[0].labels);
-  entry.gloss ??= glossOf(shown);
+/** Extends the gloss "used in 麒麟" with the meaning of that compound. */
+const explainBoundCharacter = (entry, spellings) => {
+  const [{pointer, text}] = entry.senses;
+  if (pointer?.kind !== 'part' || entry.gloss !== text) {
+    return;
+  }
+  const compound = findReferenced(pointer.reference, spellings);
+  if (compound && !compound.sensitive) {
+    const [meaning] = splitMeanings({text: compound.gloss});
+    entry.gloss = extendGloss(
+      entry.gloss,
+      ` (${removeParentheticals(meaning)})`,
+    );
+  }
 };
 
 /** Completes ranked entries: pinyin, links, measure words, gloss, register, sensitivity. */
@@ -90,4 +90,5 @@ export const finishEntries = entries => {
     ).filter(Boolean);
     summarizeSenses(entry);
   });
+  entries.forEach(entry => explainBoundCharacter(entry, spellings));
 };

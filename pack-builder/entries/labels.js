@@ -10,15 +10,15 @@ const USAGE = [
   ],
   [
     'offensive',
-    /^((often|usually|highly|now|very) )?(offensive|(ethnic |religious )?slur|insult|insulting term)$/i,
+    /^((often|usually|highly|now|very|potentially|\w+ or) )?(offensive|(ethnic |religious )?slur|insult|insulting term)$/i,
   ],
   [
     'derogatory',
-    /^((now|usually|usu\.|mostly) )*(derog\.?|derogatory|pejorative|term of abuse)$/i,
+    /^((now|usually|usu\.|mostly|chiefly) )*(derog\.?|derogatory|pejorative|term of abuse)$/i,
   ],
   [
     'often derogatory',
-    /^(often|sometimes|also) (derog\.|derogatory|pejorative)$/,
+    /^(often|sometimes|also|possibly|\w+ or) (derog\.|derogatory|pejorative)$|^derogatory or \w+$/,
   ],
   ['figurative', /^(fig\.|figurative(ly)?)$/i],
   ['idiom', /^(idiom|idiomatic)$/i],
@@ -82,13 +82,19 @@ export const registerOf = labels =>
 
 // Older entries carry no label, and say it in their wording instead.
 const OBSCENE =
-  /fuck|\b(cunt|twat|nigger|faggot|whore|slut|asshole|dickhead|bitch|(bull)?shit|wank(er)?|jerk off|blow ?job)s?\b|(^|; )(dick|bastard)(;|$)|\b(derog\.|derogatory|offensive|pejorative|vulgar|insulting) (term|word|name|slang) for\b|\b(ethnic|racial) slur\b/;
+  /[Ff]uck|\b(cunt|twat|nigger|faggot|whore|slut|asshole|dickhead|bitch|(bull)?shit|wank(er)?|jerk off|blow ?job)s?\b|(^|; )(dick|bastard)(;|$)|\b(derog\.|derogatory|offensive|pejorative|vulgar|insulting) (term|word|name|slang) for\b|\b(ethnic|racial) slur\b/;
 const SEXUAL =
-  /\b(penis|dick|cock|pussy|vagina|vulva|tits|boobs|testicles?|genitals?|masturbat\w+|ejaculat\w+|have sex|(oral|anal|group) sex|sexual intercourse|prostitute|hooker|bitch|porn\w*)\b/;
+  /\b(penis|dick|cock|pussy|vagina|vulva|anus|tits|boob[sy]|testicles?|genitals?|masturbat\w+|ejaculat\w+|have sex|(oral|anal|group) sex|sexual intercourse|prostitute|hooker|bitch|porn\w*)\b/;
 
 export const isSexual = ({text}) => SEXUAL.test(text);
 
-export const isSensitive = ({text, labels}) =>
-  labels.some(label => ['vulgar', 'offensive', 'derogatory'].includes(label)) ||
-  OBSCENE.test(text) ||
-  (registerOf(labels) !== 'standard' && SEXUAL.test(text));
+// "(derog.) to sing sb's praises" is disapproving, but it is not a slur.
+const isActionOrIdiom = ({text, labels}) =>
+  labels.includes('idiom') || /^(\([^)]*\) )?(to|lit\.) |\(idiom\)/.test(text);
+
+export const isSensitive = sense =>
+  sense.labels.includes('vulgar') ||
+  sense.labels.includes('offensive') ||
+  (sense.labels.includes('derogatory') && !isActionOrIdiom(sense)) ||
+  OBSCENE.test(sense.text) ||
+  (registerOf(sense.labels) !== 'standard' && isSexual(sense));

@@ -2,9 +2,9 @@ import {bestOf, bySimplified, unique} from '../collections.js';
 import {rejectLines} from '../readers/content.js';
 import {createEntry} from './createEntry.js';
 import {LABEL_OF_REGISTER} from './labels.js';
+import {MIN_EVERYDAY_FREQUENCY} from './summarizeSenses.js';
+import {validateSyllables} from './syllables.js';
 
-// From about three uses in a million words, a word is more than a dish or a sign.
-const EVERYDAY_FREQUENCY = 350;
 const SLANG_LABELS = ['slang', 'Internet slang', 'neologism', 'vulgar'];
 
 /** The entries that a line of content can mean. */
@@ -20,18 +20,19 @@ const isSlangFirstOfAll = ({senses}) =>
   senses.length === 0 ||
   senses[0].labels.some(label => SLANG_LABELS.includes(label));
 
+const isInformalWord = ({senses}) =>
+  Boolean(senses[0].pointer) ||
+  senses[0].labels.includes('colloquial') ||
+  senses.some(({labels}) => labels.includes('neologism'));
+
 const addSlang = (entry, row, isEveryday) => {
+  entry.isOwnSlang = true;
   const sense = {
     text: row.meaning,
     labels: [LABEL_OF_REGISTER[row.register]].filter(Boolean),
     sensitive: row.sensitive === 'yes',
   };
-  const isInformal = ({pointer, labels}) =>
-    pointer || labels.includes('colloquial');
-  if (
-    isSlangFirstOfAll(entry) ||
-    (!isEveryday && isInformal(entry.senses[0]))
-  ) {
+  if (isSlangFirstOfAll(entry) || (!isEveryday && isInformalWord(entry))) {
     entry.senses.unshift(sense);
   } else {
     entry.senses.push({...sense, isSideSense: true});
@@ -50,14 +51,14 @@ const addGlossary = (entry, english, isEveryday) => {
 const inLowerCase = sign =>
   sign.replace(/^(?!Wi-Fi|Chin)[A-Z](?=[a-z])/, letter => letter.toLowerCase());
 
-/** Adds our slang, dishes and signs, and marks the readings that our content prefers. */
+/** Adds our words, slang, dishes and signs, and marks the readings that our content prefers. */
 export const withOwnContent = (
   dictionaryEntries,
   {content, writtenFrequencies},
 ) => {
   const entries = [...dictionaryEntries];
   const spellings = bySimplified(entries);
-  const problems = [];
+  const errors = [];
 
   const findOrCreate = row => {
     const {simplified, traditional, pinyin: reading} = row;
@@ -65,6 +66,10 @@ export const withOwnContent = (
       Number(found.traditional === traditional),
     );
     if (!entry) {
+      const message = validateSyllables(row, spellings);
+      if (message) {
+        errors.push({row, message});
+      }
       entry = createEntry({
         simplified,
         traditional,
@@ -79,7 +84,7 @@ export const withOwnContent = (
     entry.isOwnContent = true;
     return entry;
   };
-  const mustFind = row => {
+  const requireEntries = row => {
     const found = entriesReadAs(row, spellings).filter(
       entry => !row.traditional || entry.traditional === row.traditional,
     );
@@ -88,19 +93,19 @@ export const withOwnContent = (
         e => `${e.traditional} ${e.reading}`,
       );
       const hint =
-        known.length > 0 ? `; there is ${unique(known).join(', ')}` : '';
-      problems.push({
+        known.length > 0 ? `; candidates: ${unique(known).join(', ')}` : '';
+      errors.push({
         row,
-        problem: `${row.simplified} ${row.pinyin} is no entry${hint}`,
+        message: `no entry matches ${row.simplified} ${row.pinyin}${hint}`,
       });
     }
     return found;
   };
-  const prefer = (rows, preference) =>
-    rows.flatMap(mustFind).forEach(entry => Object.assign(entry, {preference}));
+  const assignToEntries = (rows, fields) =>
+    rows.flatMap(requireEntries).forEach(entry => Object.assign(entry, fields));
 
   const isEveryday = row =>
-    writtenFrequencies.get(row.simplified) >= EVERYDAY_FREQUENCY;
+    writtenFrequencies.get(row.simplified) >= MIN_EVERYDAY_FREQUENCY;
 
   content.slang.forEach(row =>
     addSlang(findOrCreate(row), row, isEveryday(row)),
@@ -115,14 +120,23 @@ export const withOwnContent = (
       entry.glossary ??= row.english;
     }
   }
-  content.glosses.forEach(mustFind);
-  // An example may be for a word that only the downloaded sources have.
-  prefer(
-    content.examples.filter(row => spellings.has(row.simplified)),
-    1,
+  content.words.forEach(row =>
+    addGlossary(findOrCreate(row), row.english, false),
   );
-  prefer(content.readings, 2);
-  rejectLines(problems);
+  content.glosses.forEach(requireEntries);
+  for (const row of content.warnings) {
+    for (const sense of requireEntries(row).flatMap(entry => entry.senses)) {
+      sense.sensitive = row.sensitive === 'yes';
+    }
+  }
+  // An example may be for a word that only the downloaded sources have.
+  assignToEntries(
+    content.examples.filter(row => spellings.has(row.simplified)),
+    {preference: 1, hasOwnExample: true},
+  );
+  assignToEntries(content.readings, {preference: 2});
+  assignToEntries(content.polyphones, {isCommonReading: true});
+  rejectLines(errors);
   return entries;
 };
 

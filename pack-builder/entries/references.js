@@ -16,7 +16,7 @@ const BARE_READING = /\[([A-Za-z:,·'\- ]+[1-5][A-Za-z\d:,·'\- ]*)\]/g;
 const BARE_SYLLABLES = /\b[a-z]+:?[1-5](?: [a-z]+:?[1-5])+\b/g;
 
 export const spaceSyllables = reading =>
-  reading.replace(/(?<=[a-z:][1-5])(?=[A-Za-z])/g, ' ').trim();
+  reading.replace(/(?<=[a-z:][1-5])-?(?=[A-Za-z])/g, ' ').trim();
 
 const referenceOf = ([, traditional, simplified, reading]) =>
   traditional ||

@@ -10,7 +10,8 @@ import {fromTraditional, toSimplified, toTraditional} from './scripts.js';
 // Characters beyond the basic block and extension A are missing from phones' fonts.
 const HEADWORD = /^[〇\u3400-\u9fff]+(，[\u3400-\u9fff]+)*$/;
 
-const CANTONESE_CHARACTERS = /[唔嘅咗喺冇佢哋嘢啲嚟噉咁嗰乜睇攞嘥冚揾搵瞓]/;
+const DIALECT_SPELLING =
+  /[唔嘅咗喺冇佢哋嘢啲嚟噉咁嗰乜睇攞嘥冚揾搵瞓伓]|系咪|几钿/;
 
 const fits = (reading, simplified) =>
   reading?.split(' ').filter(parseSyllable).length ===
@@ -21,10 +22,10 @@ const simplifiedOf = ({simplified, traditional}) =>
     ? (simplified ?? fromTraditional(traditional))
     : toSimplified(simplified);
 
-/** 慢慢地 and 美丽的 are a known word and a particle, not words of their own. */
+/** 慢慢地, 美丽的 and 妇女们 are a known word and a particle, not words of their own. */
 const isInflected = (simplified, {definitions}, taken) =>
   taken.has(simplified.slice(0, -1)) &&
-  (/..的$/.test(simplified) ||
+  (/..[的们]$/.test(simplified) ||
     (simplified.endsWith('地') && /ly\b/.test(definitions[0])));
 
 /** Creates entries for the records whose headword no better source has, in either script. */
@@ -67,14 +68,14 @@ export const createSupplementaryEntries = (
     if (
       taken.has(simplified) ||
       !HEADWORD.test(simplified) ||
-      CANTONESE_CHARACTERS.test(simplified) ||
+      DIALECT_SPELLING.test(simplified) ||
       isInflected(simplified, record, taken)
     ) {
       return [];
     }
     const traditional = record.traditional ?? toTraditional(simplified);
     const entry = withReading({...record, simplified, traditional});
-    if (!entry?.senses.length) {
+    if (taken.has(traditional) || !entry?.senses.length) {
       return [];
     }
     taken.add(simplified).add(traditional);

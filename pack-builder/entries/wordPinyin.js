@@ -1,7 +1,8 @@
-import {formatReading} from '../../core/pinyin/index.js';
+import {capitalize, formatReading} from '../../core/pinyin/index.js';
 import {isOneCharacter, splitIntoWords} from './splitIntoWords.js';
 
 const LONGEST_JOINED = 3;
+const MIN_NAME_PART_FREQUENCY = 380;
 const STANDS_ALONE = /[的了是在有和与之而也就都不没很我你他她把被]/;
 
 /** In a term, loose characters belong to a neighbour: zhǔyìzhě, not zhǔyì zhě. */
@@ -47,19 +48,49 @@ export const createPinyinWriter = spellings => {
     return isSaying ? words : attachLooseCharacters(words);
   };
 
+  const formatWords = (words, reading) => {
+    const syllables = reading.split(' ');
+    return words.map(word =>
+      formatReading(syllables.splice(0, [...word].length).join(' ')),
+    );
+  };
+
+  const isCommonWord = word => {
+    const [entry] = spellings.get(word) ?? [];
+    return (
+      !isOneCharacter(word) &&
+      entry.source === 'cedict' &&
+      !entry.isName &&
+      entry.frequency >= MIN_NAME_PART_FREQUENCY
+    );
+  };
+
+  /** Splits 长江流域, but not a transliteration or a name that its capitals already split. */
+  const formatCapitalized = ({simplified, reading, isName}) => {
+    const words = splitIntoWords(simplified, costOf);
+    const parts = formatWords(words, reading);
+    const isCompound =
+      !isOneCharacter(words[0]) &&
+      words.slice(1).every(isCommonWord) &&
+      !parts.some(part => part.includes(' '));
+    if (!isCompound) {
+      return formatReading(reading);
+    }
+    return (isName ? parts.map(capitalize) : parts).join(' ');
+  };
+
   return entry => {
-    const syllables = entry.reading.split(' ');
-    const isPhrase =
-      syllables.length > LONGEST_JOINED &&
-      syllables.length === [...entry.simplified].length &&
-      !/[A-Z]/.test(entry.reading);
-    if (!isPhrase) {
+    const syllableCount = entry.reading.split(' ').length;
+    if (
+      syllableCount <= LONGEST_JOINED ||
+      syllableCount !== [...entry.simplified].length
+    ) {
       return formatReading(entry.reading);
     }
-    return wordsOf(entry)
-      .map(word =>
-        formatReading(syllables.splice(0, [...word].length).join(' ')),
-      )
+    if (/[A-Z]/.test(entry.reading)) {
+      return formatCapitalized(entry);
+    }
+    return formatWords(wordsOf(entry), entry.reading)
       .join(' ')
       .replace(/ (,|r(?= |$))/g, '$1');
   };

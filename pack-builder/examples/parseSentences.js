@@ -1,8 +1,8 @@
 import {createSegmenter, hasHanzi} from '../../core/segmentation/index.js';
-import {bySimplified} from '../collections.js';
+import {bestOf, bySimplified} from '../collections.js';
 import {entriesReadAs} from '../entries/ownContent.js';
-import {toTraditional} from '../entries/scripts.js';
 import {rejectLines} from '../readers/content.js';
+import {resolveHomographs} from './resolveHomographs.js';
 import {segmentAround} from './segmentAround.js';
 
 const LONGEST_SENTENCE = 50;
@@ -14,6 +14,8 @@ const FULL_WIDTH = {
   ':': '：',
   ';': '；',
 };
+const PAIRED_PUNCTUATION =
+  /“[^“”]*”|「[^「」]*」|《[^《》]*》|（[^（）]*）|"[^"]*"/g;
 
 const tidy = text =>
   text
@@ -25,100 +27,115 @@ const tidy = text =>
     .replace(/(?<=\P{ASCII})\s+(?=\P{ASCII})/gu, '')
     .trim();
 
-/** Of entries that look and sound alike (面 and 麵), OpenCC's phrase lists pick one. */
-const withTraditionalChoice = (tokens, spellings) => {
-  let converted;
-  let offset = 0;
-  return tokens.map(({text, entry}) => {
-    const start = offset;
-    offset += text.length;
-    const alike = entry
-      ? spellings
-          .get(entry.simplified)
-          .filter(({reading}) => reading === entry.reading)
-      : [];
-    if (alike.length < 2) {
-      return {text, entry};
-    }
-    converted ??= toTraditional(tokens.map(token => token.text).join(''));
-    const traditional = converted.slice(start, offset);
-    return {
-      text,
-      entry: alike.find(other => other.traditional === traditional) ?? entry,
-    };
-  });
-};
+const hasUnpairedPunctuation = text =>
+  /[“”「」《》（）"]/.test(text.replace(PAIRED_PUNCTUATION, ''));
 
-const toSentence = (segments, spellings, fields) => {
-  const tokens = withTraditionalChoice(segments, spellings);
-  const writeIn = script =>
+const stripPunctuation = text => text.replace(/[^\p{L}\p{N}]/gu, '');
+
+const createSentence = (tokens, fields) => {
+  const joinTokens = script =>
     tokens.map(({text, entry}) => entry?.[script] ?? text).join('');
   return {
     id: null,
     sourceId: null,
     ...fields,
-    simplified: writeIn('simplified'),
-    traditional: writeIn('traditional'),
+    simplified: joinTokens('simplified'),
+    traditional: joinTokens('traditional'),
     tokens,
   };
 };
 
-const parseOwn = ({content, supplements}, {segment, spellings}) => {
-  const problems = [];
-  const hasEveryHeadword = supplements.length > 0;
-  const sentences = [...content.examples, ...content.slang].flatMap(row => {
-    const [entry] = entriesReadAs(row, spellings).sort(
-      (a, b) =>
-        (b.traditional === row.traditional) -
-        (a.traditional === row.traditional),
+/** Returns null if `row.chinese` does not contain `entry` with its reading. */
+const parseOwnSentence = (row, entry, lexicon) => {
+  const segments = segmentAround(row.chinese, entry, lexicon.segment);
+  if (!segments) {
+    return null;
+  }
+  const tokens = resolveHomographs(segments, row.english, lexicon);
+  // The row fixes the reading. Among entries with that reading, the resolved one is kept.
+  const wordToken =
+    tokens[segments.findIndex(segment => segment.entry === entry)];
+  if (
+    wordToken &&
+    (row.traditional || wordToken.entry.reading !== entry.reading)
+  ) {
+    wordToken.entry = entry;
+  }
+  return createSentence(tokens, {
+    en: row.english,
+    source: 'cidou',
+    writtenFor: wordToken?.entry ?? entry,
+    isSlang: 'register' in row,
+    sensitive: row.sensitive === 'yes',
+  });
+};
+
+const parseOwnSentences = ({content, supplements}, lexicon) => {
+  const errors = [];
+  const sentences = [];
+  for (const row of [
+    ...content.examples,
+    ...content.polyphones,
+    ...content.slang,
+  ]) {
+    const entry = bestOf(entriesReadAs(row, lexicon.spellings), candidate =>
+      Number(candidate.traditional === row.traditional),
     );
-    const tokens = entry && segmentAround(row.chinese, entry, segment);
-    if (entry && !tokens) {
-      problems.push({
+    const sentence = entry && parseOwnSentence(row, entry, lexicon);
+    if (sentence) {
+      sentences.push(sentence);
+    } else if (entry) {
+      errors.push({
         row,
-        problem: `${row.simplified} is not read ${row.pinyin} in its sentence`,
+        message: `${row.simplified} is not read ${row.pinyin} in its sentence`,
       });
-    } else if (!entry && hasEveryHeadword) {
-      problems.push({
+    } else if (supplements.length > 0) {
+      // Without supplements, the word may be one that only they have.
+      errors.push({
         row,
-        problem: `${row.simplified} ${row.pinyin} is no entry`,
+        message: `no entry matches ${row.simplified} ${row.pinyin}`,
       });
     }
-    const fields = {
-      en: row.english,
-      source: 'cidou',
-      writtenFor: entry,
-      isSlang: 'register' in row,
-      sensitive: row.sensitive === 'yes',
-    };
-    return tokens ? toSentence(tokens, spellings, fields) : [];
-  });
-  rejectLines(problems);
+  }
+  rejectLines(errors);
   return sentences;
 };
 
-/** Every usable sentence once, ours first, split into the ranked entries that it uses. */
-export const parseSentences = (entries, sources) => {
-  // Phrase entries are excluded, so 坏习惯 is tokenized as 坏 and 习惯.
-  const segment = createSegmenter(entries.filter(entry => !entry.isPhrase));
-  const spellings = bySimplified(entries);
-  const own = parseOwn(sources, {segment, spellings});
+/** Returns every usable sentence once, ours first, tokenized into `entries`. */
+export const parseSentences = (entries, sources, isTranslated) => {
+  const lexicon = {
+    // Phrase entries are excluded, so 坏习惯 is tokenized as 坏 and 习惯.
+    segment: createSegmenter(entries.filter(entry => !entry.isPhrase)),
+    spellings: bySimplified(entries),
+    isTranslated,
+  };
+  const ownSentences = parseOwnSentences(sources, lexicon);
 
-  const wordingOf = text => text.replace(/[^\p{L}\p{N}]/gu, '');
-  const seen = new Set(own.map(({simplified}) => wordingOf(simplified)));
-  const borrowed = sources.sentences.flatMap(({simplified, ...fields}) => {
-    const text = tidy(simplified);
-    if (text.length > LONGEST_SENTENCE || seen.has(wordingOf(text))) {
-      return [];
-    }
-    seen.add(wordingOf(text));
-    const tokens = segment(text);
-    const isReadable = tokens.every(token =>
-      token.entry
-        ? token.entry.simplified === token.text
-        : !hasHanzi(token.text),
-    );
-    return isReadable ? toSentence(tokens, spellings, fields) : [];
-  });
-  return [...own, ...borrowed];
+  const seen = new Set(
+    ownSentences.map(({simplified}) => stripPunctuation(simplified)),
+  );
+  const corpusSentences = sources.sentences.flatMap(
+    ({simplified, ...fields}) => {
+      const text = tidy(simplified);
+      const key = stripPunctuation(text);
+      if (
+        text.length > LONGEST_SENTENCE ||
+        seen.has(key) ||
+        hasUnpairedPunctuation(text)
+      ) {
+        return [];
+      }
+      seen.add(key);
+      const tokens = lexicon.segment(text);
+      const isReadable = tokens.every(token =>
+        token.entry
+          ? token.entry.simplified === token.text
+          : !hasHanzi(token.text),
+      );
+      return isReadable
+        ? createSentence(resolveHomographs(tokens, fields.en, lexicon), fields)
+        : [];
+    },
+  );
+  return [...ownSentences, ...corpusSentences];
 };

@@ -1,13 +1,10 @@
-const soundAlike = (a = '', b) =>
-  a.slice(0, -1) === b.slice(0, -1) &&
-  (a === b || a.endsWith('5') || b.endsWith('5'));
+import {isSameSyllable, listSyllables} from '../entries/syllables.js';
 
-const syllablesOf = entry => entry.reading.toLowerCase().split(' ');
-
-const holdsWithReading = (token, entry) => {
-  const start = token.text.indexOf(entry.simplified);
-  return syllablesOf(entry).every((syllable, index) =>
-    soundAlike(syllablesOf(token.entry)[start + index], syllable),
+const containsReading = (token, entry) => {
+  const offset = token.text.indexOf(entry.simplified);
+  const tokenSyllables = listSyllables(token.entry.reading);
+  return listSyllables(entry.reading).every((syllable, index) =>
+    isSameSyllable(tokenSyllables[offset + index], syllable),
   );
 };
 
@@ -31,7 +28,7 @@ export const segmentAround = (text, entry, segment) => {
     token => token.entry && token.text.includes(word),
   );
   if (longer.length > 0) {
-    return longer.some(token => holdsWithReading(token, entry)) ? tokens : null;
+    return longer.some(token => containsReading(token, entry)) ? tokens : null;
   }
   const start = text.indexOf(word);
   return [

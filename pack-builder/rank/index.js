@@ -8,8 +8,13 @@ const OTHER_READING_PENALTY = 250;
 const WRITTEN_ONLY_PENALTY = 50;
 const HSK_FLOOR = 300;
 const OWN_CONTENT_FLOOR = 250;
+const OWN_SLANG_FLOOR = 320;
+// jieba counts written text, and rates everyday speech (再见) too low.
+const TAUGHT_WORD_FLOOR = 400;
 // The lists count "A" or "88" mostly where they are not Chinese words.
 const NOT_HANZI_CEILING = 300;
+// Keeps 的 dì and 部份 out of the common words, unless sentences use them.
+const SECONDARY_CEILING = 300;
 const TELLING_USES = 3;
 const WELL_DEFINED_SOURCES = ['cedict', 'cidou'];
 
@@ -24,7 +29,7 @@ const inRankOrder = entries =>
     .toSorted(byRank)
     .map((entry, index) => Object.assign(entry, {frequencyRank: index + 1}));
 
-const frequencyOf = (
+const getFrequency = (
   entry,
   {spokenFrequencies, writtenFrequencies, hskLevels},
 ) => {
@@ -37,8 +42,16 @@ const frequencyOf = (
     isAllHanzi(simplified) ? listed : Math.min(listed, NOT_HANZI_CEILING),
     hskLevels.has(simplified) ? HSK_FLOOR : 0,
     entry.isOwnContent ? OWN_CONTENT_FLOOR : 0,
+    entry.isOwnSlang ? OWN_SLANG_FLOOR : 0,
+    entry.hasOwnExample && spokenFrequencies.size === 0 ? TAUGHT_WORD_FLOOR : 0,
   );
 };
+
+const isNonstandardSpelling = ({senses}) =>
+  senses.every(
+    ({pointer, text}) =>
+      pointer?.kind === 'variant' && !text.startsWith('erhua'),
+  );
 
 const getKind = entry => {
   if (entry.hskLevel) {
@@ -50,9 +63,8 @@ const getKind = entry => {
   const isWellDefined =
     WELL_DEFINED_SOURCES.includes(entry.source) ||
     (entry.source === 'wiktionary' && entry.frequency > 0);
-  return entry.everyday && isWellDefined && !hasOnlyRareSenses(entry)
-    ? 'word'
-    : 'rare';
+  const isRare = hasOnlyRareSenses(entry) || isNonstandardSpelling(entry);
+  return entry.everyday && isWellDefined && !isRare ? 'word' : 'rare';
 };
 
 /** Sorts entries by frequency. A spelling's frequency and level go to its everyday reading. */
@@ -60,7 +72,7 @@ export const rankEntries = (entries, sources) => {
   const scoreOf = createEverydayScore(entries, sources.writtenFrequencies);
   for (const [simplified, group] of bySimplified(entries)) {
     group.sort((a, b) => scoreOf(b) - scoreOf(a));
-    const frequency = frequencyOf(group[0], sources);
+    const frequency = getFrequency(group[0], sources);
     group.forEach((entry, index) => {
       entry.readingOrder = index;
       entry.everyday = index === 0;
@@ -70,6 +82,12 @@ export const rankEntries = (entries, sources) => {
       entry.hskLevel =
         (entry.everyday && sources.hskLevels.get(simplified)) || null;
       entry.kind = getKind(entry);
+      if (
+        !entry.everyday ||
+        (entry.kind === 'rare' && entry.source !== 'cedict')
+      ) {
+        entry.frequency = Math.min(entry.frequency, SECONDARY_CEILING);
+      }
     });
   }
   return inRankOrder(demoteCombinations(entries));

@@ -15,6 +15,7 @@ export const withoutInvertedTwins = definitions =>
   });
 
 const TAG = /^<(.*)>$/;
+const EDITORIAL_NOTE = / \[\p{sc=Han}+\]| \(pinyin uncertain\)/u;
 const LABEL_OF_TAG = {
   'comp.': 'computing',
   'mus.': 'music',
@@ -42,7 +43,12 @@ export const cleanDefinitions = definitions => {
     .flatMap(tag => LABEL_OF_TAG[tag] ?? []);
   const prefix = labels.length > 0 ? `(${labels.join(', ')}) ` : '';
   return withoutInvertedTwins(definitions.filter(text => !TAG.test(text))).map(
-    text => prefix + text.replaceAll('|', '/'),
+    text =>
+      prefix +
+      text
+        .replace(EDITORIAL_NOTE, '')
+        .replaceAll('|', '/')
+        .replaceAll('( = ', '('),
   );
 };
 

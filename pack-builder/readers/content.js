@@ -17,6 +17,7 @@ const pinyin = text.refine(
   'is not numbered pinyin',
 );
 const headword = {simplified: text, traditional: text, pinyin};
+const sensitive = z.enum(['yes', 'no']);
 const sentence = {chinese: text, english: text};
 
 /** Each kind's columns. Its files are `<kind>.tsv` and `<kind>-<anything>.tsv`. */
@@ -24,27 +25,32 @@ const KINDS = {
   slang: {
     ...headword,
     register: z.enum(REGISTERS),
-    sensitive: z.enum(['yes', 'no']),
+    sensitive,
     topic: text,
     meaning: text,
     ...sentence,
   },
+  words: {...headword, english: text},
   dishes: {...headword, english: text},
   signs: {...headword, english: text},
   glosses: {word: text, pinyin, gloss: text},
   readings: {word: text, traditional: text, pinyin},
+  warnings: {word: text, pinyin, sensitive},
   examples: {word: text, pinyin, ...sentence},
+  polyphones: {word: text, pinyin, ...sentence},
 };
 
-/** Fails the build with every `{row, problem}`, each named by its file and line. */
-export const rejectLines = problems => {
-  if (problems.length > 0) {
-    const lines = problems.map(({row, problem}) => `${row.where}: ${problem}`);
-    throw new BuildError(['Some content is wrong:', ...lines].join('\n'));
+/** Throws a BuildError that lists each `{row, message}` of `errors` with its file and line. */
+export const rejectLines = errors => {
+  if (errors.length > 0) {
+    const lines = errors.map(({row, message}) => `${row.location}: ${message}`);
+    throw new BuildError(
+      ['Invalid lines in pack-builder/content:', ...lines].join('\n'),
+    );
   }
 };
 
-const problemOf = (row, schema) => {
+const validateRow = (row, schema) => {
   const [issue] = schema.safeParse(row).error?.issues ?? [];
   if (issue) {
     return `${issue.path[0]} ${issue.message}`;
@@ -65,30 +71,30 @@ const problemOf = (row, schema) => {
   return null;
 };
 
-const readKind = (directory, kind, problems) => {
+const readKind = (directory, kind, errors) => {
   const columns = Object.keys(KINDS[kind]);
   const schema = z.object(KINDS[kind]);
   const seen = new Map();
-  const duplicateOf = row => {
+  const checkDuplicate = row => {
     const key =
       kind === 'examples' ? row.chinese : `${row.simplified} ${row.pinyin}`;
     const first = seen.get(key);
-    seen.set(key, first ?? row.where);
-    return first && `repeats ${first}`;
+    seen.set(key, first ?? row.location);
+    return first && `duplicate of ${first}`;
   };
 
-  const readLine = (line, where) => {
+  const readLine = (line, location) => {
     const cells = line.split('\t').map(cell => cell.trim());
     const fields = Object.fromEntries(
       columns.map((name, index) => [name, cells[index]]),
     );
-    const row = {simplified: fields.word, ...fields, where};
-    const problem =
+    const row = {simplified: fields.word, ...fields, location};
+    const message =
       cells.length === columns.length
-        ? (problemOf(row, schema) ?? duplicateOf(row))
-        : `has ${cells.length} columns, not ${columns.length}`;
-    if (problem) {
-      problems.push({row, problem});
+        ? (validateRow(row, schema) ?? checkDuplicate(row))
+        : `has ${cells.length} columns, expected ${columns.length}`;
+    if (message) {
+      errors.push({row, message});
     }
     return row;
   };
@@ -102,9 +108,9 @@ const readKind = (directory, kind, problems) => {
         'utf8',
       ).split('\n');
       if (header.trim() !== columns.join('\t')) {
-        problems.push({
-          row: {where: `${name}:1`},
-          problem: `the header must be ${columns.join(', ')}`,
+        errors.push({
+          row: {location: `${name}:1`},
+          message: `the header must be ${columns.join(', ')}`,
         });
       }
       return lines.flatMap((line, index) =>
@@ -113,12 +119,12 @@ const readKind = (directory, kind, problems) => {
     });
 };
 
-/** Our own content by kind. Each row has its columns, `simplified` and `where`. */
+/** Our own content by kind. Each row has its columns, `simplified` and `location`. */
 export const readContent = (directory = CONTENT_DIRECTORY) => {
-  const problems = [];
+  const errors = [];
   const content = Object.fromEntries(
-    Object.keys(KINDS).map(kind => [kind, readKind(directory, kind, problems)]),
+    Object.keys(KINDS).map(kind => [kind, readKind(directory, kind, errors)]),
   );
-  rejectLines(problems);
+  rejectLines(errors);
   return content;
 };

@@ -10,26 +10,16 @@ const lowestLevel = (tags, syllabus) =>
     .map(tag => Number(tag.slice(1)))
     .sort()[0];
 
-/** A word's level is that of HSK 3.0, or of HSK 2.0 where only that lists it. */
-export const readHskWords = directory =>
-  JSON.parse(
-    readFileSync(
-      path.join(directory, 'hsk-vocabulary/complete.min.json'),
-      'utf8',
-    ),
-  ).map(({s: simplified, l: tags, f: forms}) => ({
-    simplified,
-    level: lowestLevel(tags, 'n') ?? lowestLevel(tags, 'o'),
-    records: forms.map(form => ({
+/** Maps each word to its HSK 3.0 level, or to its HSK 2.0 level if only that lists it. */
+export const readHskLevels = directory => {
+  const file = path.join(directory, 'hsk-vocabulary/complete.min.json');
+  return new Map(
+    JSON.parse(readFileSync(file, 'utf8')).map(({s: simplified, l: tags}) => [
       simplified,
-      traditional: form.t,
-      pinyin: form.i.y
-        .replaceAll(/ (?=[aāáǎàoōóǒòeēéěè])/g, "'")
-        .replaceAll(' ', ''),
-      definitions: form.m.map(text => text.toLowerCase()),
-      source: 'hsk',
-    })),
-  }));
+      lowestLevel(tags, 'n') ?? lowestLevel(tags, 'o'),
+    ]),
+  );
+};
 
 export const readHskSentences = directory =>
   SENTENCE_LEVELS.flatMap(level => {

@@ -4,7 +4,7 @@ import {readCedict} from './cedict.js';
 import {readCedpane, readCedpaneDefinitions} from './cedpane.js';
 import {readContent} from './content.js';
 import {readJiebaFrequencies, readWordfreq} from './frequencies.js';
-import {readHskSentences, readHskWords} from './hsk.js';
+import {readHskLevels, readHskSentences} from './hsk.js';
 import {readTatoeba} from './tatoeba.js';
 import {readWiktionary} from './wiktionary.js';
 import {
@@ -77,17 +77,13 @@ const readSupplements = (directory, isAttested) => {
 export const readAllSources = directory => {
   const npm = readNpmSources();
   const spokenFrequencies = readWordfreq(directory);
-  const hskWords = readHskWords(directory);
   const isAttested = ({simplified}) =>
     spokenFrequencies.has(simplified) || npm.writtenFrequencies.has(simplified);
   return {
     ...npm,
     spokenFrequencies,
-    hskLevels: new Map(hskWords.map(word => [word.simplified, word.level])),
-    supplements: [
-      ...hskWords.flatMap(word => word.records),
-      ...readSupplements(directory, isAttested),
-    ],
+    hskLevels: readHskLevels(directory),
+    supplements: readSupplements(directory, isAttested),
     sentences: [...readHskSentences(directory), ...readTatoeba(directory)],
     creditIds: [
       ...npm.creditIds,

@@ -38,21 +38,25 @@ export const readTestSources = () => {
   const common = [...new Set(cedict.records.map(record => record.simplified))]
     .sort((a, b) => frequencyOf(b) - frequencyOf(a))
     .slice(0, COMMON_WORDS);
-  const own = [...content.slang, ...content.dishes, ...content.signs].map(
-    row => row.simplified,
-  );
+  const own = [
+    ...content.words,
+    ...content.slang,
+    ...content.dishes,
+    ...content.signs,
+  ].map(row => row.simplified);
   const kept = new Set([...common, ...own, ...NEEDED, ...hskLevels.keys()]);
   const isKept = ({simplified}) => kept.has(simplified);
   const keep = word => kept.add(word);
 
   const examples = content.examples.filter(isKept);
+  const polyphones = content.polyphones.filter(isKept);
   cedict.records
     .filter(isKept)
     .flatMap(record => referencesIn(record.definitions.join(' ')))
     .forEach(({simplified}) => keep(simplified));
   const texts = [
     ...kept,
-    ...[...examples, ...content.slang].map(row => row.chinese),
+    ...[...examples, ...polyphones, ...content.slang].map(row => row.chinese),
   ];
   [...texts.join('')].forEach(keep);
 
@@ -65,6 +69,8 @@ export const readTestSources = () => {
       examples,
       glosses: content.glosses.filter(isKept),
       readings: content.readings.filter(isKept),
+      polyphones,
+      warnings: content.warnings.filter(isKept),
     },
   };
 };
