@@ -21,6 +21,9 @@ const CASES = {
     ['可以=ke3 yi3|走=zou3', 'ke2yi2 zou3'],
     ['好=hao3|，|我=wo3|去=qu4|。', 'hao3 , wo3 qu4'],
     ['姐姐=jie3 jie5', 'jie3jie5'],
+    ['小姐=xiao3 jie5', 'xiao2jie5'],
+    ['想想=xiang3 xiang5', 'xiang2xiang5'],
+    ['椅子=yi3 zi5', 'yi3zi5'],
   ],
   不: [
     ['不是=bu4 shi4', 'bu2shi4'],

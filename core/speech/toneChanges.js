@@ -9,6 +9,10 @@ const ORDINAL_BEFORE = new RegExp(
 const WORD_FINAL_AFTER = '统唯惟单专期周之万';
 // Sayings that begin like a count of digits.
 const COUNTED_SAYINGS = /^五一十/;
+// Neutral syllables that still act as a third tone: 小姐 is xiáojie.
+const WEAKENED_THIRD_TONES = '姐手里法点鼠午';
+// Reduplicated verbs do too (想想), but these nouns do not.
+const REDUPLICATED_NOUNS = '姐奶姥婶嫂宝痒狗';
 
 const isOneOf = (characters, sound) =>
   Boolean(sound?.character) && characters.includes(sound.character);
@@ -61,18 +65,34 @@ const toneOfYiOrBu = (sound, index, sounds) => {
   return sound.tone;
 };
 
+const isWeakenedThirdTone = (sound, previous) => {
+  if (
+    sound.tone !== NEUTRAL ||
+    !sound.character ||
+    sound.word !== previous.word
+  ) {
+    return false;
+  }
+  return sound.character === previous.character
+    ? !isOneOf(REDUPLICATED_NOUNS, sound)
+    : isOneOf(WEAKENED_THIRD_TONES, sound);
+};
+
 /**
- * A third tone rises before another. Words settle that inside themselves first,
- * so 我 stays low in 我可以, and then neighbours do from left to right.
+ * A third tone rises before another. The rule applies inside words first, so 我
+ * stays low in 我可以, and then between words from left to right.
  */
 const raiseThirdTones = (tones, sounds) => {
   const raised = [...tones];
   for (const isInsideWord of [true, false]) {
-    sounds.forEach((sound, index) => {
+    sounds.slice(0, -1).forEach((sound, index) => {
+      const next = sounds[index + 1];
+      const isBeforeThirdTone =
+        raised[index + 1] === 3 || isWeakenedThirdTone(next, sound);
       if (
         raised[index] === 3 &&
-        raised[index + 1] === 3 &&
-        (sound.word === sounds[index + 1].word) === isInsideWord
+        isBeforeThirdTone &&
+        (sound.word === next.word) === isInsideWord
       ) {
         raised[index] = 2;
       }
