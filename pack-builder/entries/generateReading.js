@@ -4,7 +4,12 @@ import {addTo, bestOf} from '../collections.js';
 import {fromTraditional} from './scripts.js';
 import {isOneCharacter, splitIntoWords} from './splitIntoWords.js';
 
-const POTENTIAL_FORM = /^.得.$/u;
+// Readings that a character has in phrases but rarely in compounds. `<>` marks the character.
+const PHRASE_READINGS = [
+  [/^.<得>.$|.<得>[住起了]$/u, 'de5'],
+  [/.<都>[不没沒是会會让讓要有]/u, 'dou1'],
+  [/<倒>(水|茶|酒|垃圾|過來)/u, 'dao4'],
+];
 const SUGGESTION_WEIGHT = 3;
 const WORD_COST = 1400;
 const CHARACTER_COST = 1150;
@@ -51,8 +56,13 @@ export const createReadingGenerator = (entries, frequencies) => {
 
   const readCharacter = (characters, index) => {
     const word = characters.join('');
-    if (index === 1 && POTENTIAL_FORM.test(word)) {
-      return 'de5';
+    const markedWord = characters
+      .with(index, `<${characters[index]}>`)
+      .join('');
+    const [, phraseReading] =
+      PHRASE_READINGS.find(([pattern]) => pattern.test(markedWord)) ?? [];
+    if (phraseReading) {
+      return phraseReading;
     }
     const counts = contextsOf(characters, index)
       .map(context => votes.get(context))

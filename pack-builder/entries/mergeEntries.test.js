@@ -35,6 +35,15 @@ test('a missing reading is composed from known words', () => {
   assert.equal(findEntry('银行卡').reading, 'yin2 hang2 ka3');
 });
 
+test('a generated reading uses the phrase reading of 都', () => {
+  const cedict = [
+    '首都 首都 [shou3 du1] /capital/',
+    '不怕 不怕 [bu4 pa4] /fearless/',
+  ];
+  const {findEntry} = compileWithSupplement({traditional: '死都不怕'}, cedict);
+  assert.equal(findEntry('死都不怕').reading, 'si3 dou1 bu4 pa4');
+});
+
 for (const [traditional, description] of [
   ['美麗的', 'a known word with a particle'],
   ['唔行', 'a Cantonese spelling'],

@@ -123,7 +123,7 @@ export const withOwnContent = (
   content.words.forEach(row =>
     addGlossary(findOrCreate(row), row.english, false),
   );
-  content.glosses.forEach(requireEntries);
+  assignToEntries(content.glosses, {isTaught: true});
   for (const row of content.warnings) {
     for (const sense of requireEntries(row).flatMap(entry => entry.senses)) {
       sense.sensitive = row.sensitive === 'yes';
@@ -132,7 +132,7 @@ export const withOwnContent = (
   // An example may be for a word that only the downloaded sources have.
   assignToEntries(
     content.examples.filter(row => spellings.has(row.simplified)),
-    {preference: 1, hasOwnExample: true},
+    {preference: 1, isTaught: true},
   );
   assignToEntries(content.readings, {preference: 2});
   assignToEntries(content.polyphones, {isCommonReading: true});

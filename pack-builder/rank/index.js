@@ -2,17 +2,10 @@ import {addTo, bySimplified} from '../collections.js';
 import {isAllHanzi} from '../entries/scripts.js';
 import {demoteCombinations} from './combinations.js';
 import {createEverydayScore, hasOnlyRareSenses} from './everyday.js';
+import {getFrequency} from './frequency.js';
 
 // Frequencies are 100 * log10(uses in a billion words).
 const OTHER_READING_PENALTY = 250;
-const WRITTEN_ONLY_PENALTY = 50;
-const HSK_FLOOR = 300;
-const OWN_CONTENT_FLOOR = 250;
-const OWN_SLANG_FLOOR = 320;
-// jieba counts written text, and rates everyday speech (再见) too low.
-const TAUGHT_WORD_FLOOR = 400;
-// The lists count "A" or "88" mostly where they are not Chinese words.
-const NOT_HANZI_CEILING = 300;
 // Keeps 的 dì and 部份 out of the common words, unless sentences use them.
 const SECONDARY_CEILING = 300;
 const TELLING_USES = 3;
@@ -28,24 +21,6 @@ const inRankOrder = entries =>
   entries
     .toSorted(byRank)
     .map((entry, index) => Object.assign(entry, {frequencyRank: index + 1}));
-
-const getFrequency = (
-  entry,
-  {spokenFrequencies, writtenFrequencies, hskLevels},
-) => {
-  const {simplified} = entry;
-  const penalty = spokenFrequencies.size > 0 ? WRITTEN_ONLY_PENALTY : 0;
-  const listed =
-    spokenFrequencies.get(simplified) ??
-    (writtenFrequencies.get(simplified) ?? 0) - penalty;
-  return Math.max(
-    isAllHanzi(simplified) ? listed : Math.min(listed, NOT_HANZI_CEILING),
-    hskLevels.has(simplified) ? HSK_FLOOR : 0,
-    entry.isOwnContent ? OWN_CONTENT_FLOOR : 0,
-    entry.isOwnSlang ? OWN_SLANG_FLOOR : 0,
-    entry.hasOwnExample && spokenFrequencies.size === 0 ? TAUGHT_WORD_FLOOR : 0,
-  );
-};
 
 const isNonstandardSpelling = ({senses}) =>
   senses.every(

@@ -56,6 +56,30 @@ test('ranks a rare reading of a very frequent character after ordinary words', (
   assert.deepEqual(readings, ['de5', 'kuai4 zi5', 'di4']);
 });
 
+test('ranks Internet slang without a frequency before an obscure word', () => {
+  const readings = listReadings({
+    cedict: [
+      '天溝 天沟 [tian1 gou1] /gutter/',
+      '舔狗 舔狗 [tian3 gou3] /(Internet slang) simp/',
+    ],
+    frequencies: {天沟: 150},
+  });
+  assert.deepEqual(readings, ['tian3 gou3', 'tian1 gou1']);
+});
+
+test('without wordfreq, ranks a word with our gloss before a jieba artefact', () => {
+  const readings = listReadings({
+    cedict: [
+      '石首 石首 [Shi2 shou3] /Shishou/',
+      '再見 再见 [zai4 jian4] /goodbye/',
+    ],
+    frequencies: {石首: 550, 再见: 300},
+    content: {glosses: ['再见|zai4 jian4|bye']},
+    hasWordfreq: false,
+  });
+  assert.deepEqual(readings, ['zai4 jian4', 'Shi2 shou3']);
+});
+
 test('ranks a last-resort entry last, whatever its frequency', () => {
   const {entries} = compileDictionary({
     cedict: ALL,

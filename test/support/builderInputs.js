@@ -47,6 +47,7 @@ export const createSources = ({
   cedict,
   content = {},
   frequencies = {},
+  hasWordfreq = true,
   hskLevels = {},
   supplements = [],
   sentences = [],
@@ -57,7 +58,7 @@ export const createSources = ({
   },
   content: parseContent(content),
   writtenFrequencies: new Map(Object.entries(frequencies)),
-  spokenFrequencies: new Map(),
+  spokenFrequencies: new Map(hasWordfreq ? Object.entries(frequencies) : []),
   hskLevels: new Map(Object.entries(hskLevels)),
   supplements,
   sentences: sentences.map(([simplified, en]) => ({
