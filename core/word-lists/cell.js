@@ -10,6 +10,11 @@ const isOnlyChinese = text =>
   !/[\p{Script=Latin}[(（【/|｜]/u.test(text) ||
   (SENTENCE_END.test(text) && !TWO_LATIN_WORDS.test(text));
 
+// Pleco writes `火锅[火鍋]`, `朋友[--]` or `yyds[yyds]`, unlike a note such as `hi[你好]`.
+const isScriptPair = (simplified, traditional) =>
+  simplified === traditional ||
+  (hasHanzi(simplified) && simplified.length === traditional.length);
+
 const TONE_MARK = /[āáǎàēéěèīíǐìōóǒòūúǔùǖǘǚǜ]/;
 
 /** Returns the index after the last hanzi run that precedes any pinyin following `startIndex`. */
@@ -24,16 +29,12 @@ const findHeadwordEnd = (runs, startIndex) => {
 /** Parts a cell such as `1. 火锅 (huǒguō) hotpot` into its headword and the notes around it. */
 export const readCell = cell => {
   const text = cell.replace(LIST_MARK, '');
+  const [, simplified, traditional] = text.match(BOTH_SCRIPTS) ?? [];
+  if (simplified && isScriptPair(simplified, traditional)) {
+    return {headword: simplified, notes: [traditional], isBare: true};
+  }
   if (!hasHanzi(text) || isOnlyChinese(text)) {
     return {headword: text, notes: [], isBare: true};
-  }
-  const [, simplified, traditional] = text.match(BOTH_SCRIPTS) ?? [];
-  if (
-    simplified &&
-    hasHanzi(simplified) &&
-    simplified.length === traditional.length
-  ) {
-    return {headword: simplified, notes: [traditional], isBare: true};
   }
 
   const unbracketed = text.replace(BRACKETED, '');

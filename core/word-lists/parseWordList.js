@@ -6,6 +6,10 @@ import {readTable} from './table.js';
 
 const LONGEST_WORD = 12;
 
+// Three Latin words before any hanzi indicate a definition: `the initials of 永远的神`.
+const ENGLISH_PREFIX = /^(\P{L}*[a-z]+\b){3}/iu;
+// A headword with no hanzi: `yyds`, `520` or Pleco's `yyds[yyds]`.
+const ALPHANUMERIC_HEADWORD = /^\w+(\[\w+\])?$/;
 const WORD_CHARACTERS = /^[\p{Script=Han}A-Z\d、]+$/u;
 
 const filled = cells => cells.filter(Boolean);
@@ -15,7 +19,7 @@ const headwordColumnOf = rows => {
   const columns = [];
   for (const {cells} of rows) {
     cells.forEach((cell, at) => {
-      if (hasHanzi(cell)) {
+      if (hasHanzi(cell) && !ENGLISH_PREFIX.test(cell)) {
         (columns[at] ??= new Set()).add(cell);
       }
     });
@@ -33,17 +37,21 @@ const headwordColumnOf = rows => {
 
 const textOf = row => filled(row.cells).join(' · ');
 
-const itemOf = (row, column) => {
+const findHeadwordIndex = (cells, column) => {
+  const cell = cells[column] ?? '';
+  if (hasHanzi(cell) || ALPHANUMERIC_HEADWORD.test(cell)) {
+    return column;
+  }
+  const hanziIndex = cells.findIndex(hasHanzi);
+  return hanziIndex >= 0 ? hanziIndex : cells.findIndex(Boolean);
+};
+
+const createItem = (row, column) => {
   const {line, cells} = row;
-  const at = [
-    hasHanzi(cells[column] ?? '') || /^\w+$/.test(cells[column] ?? '')
-      ? column
-      : cells.findIndex(hasHanzi),
-    cells.findIndex(Boolean),
-  ].find(index => index >= 0);
-  const {headword, notes} = readCell(cells[at]);
+  const headwordIndex = findHeadwordIndex(cells, column);
+  const {headword, notes} = readCell(cells[headwordIndex]);
   const others = cells.flatMap((cell, index) =>
-    index === at ? [] : cell.split(' — '),
+    index === headwordIndex ? [] : cell.split(' — '),
   );
   return {
     line,
@@ -89,7 +97,7 @@ export const parseWordList = text => {
 
   const column = headwordColumnOf(rows);
   const items = rows.flatMap(row =>
-    isRowOfWords(row) ? everyCellAsItem(row) : itemOf(row, column),
+    isRowOfWords(row) ? everyCellAsItem(row) : createItem(row, column),
   );
   checkRowCount(items.length);
 

@@ -103,6 +103,13 @@ for (const text of ['你好，朋友！', '我 喜欢 火锅\tI like hotpot']) {
   });
 }
 
+test('reads a Pleco headword that contains no hanzi', async () => {
+  const {words} = await importOf(
+    'yyds[yyds]\tYYDS\tthe best; initials of 永远的神',
+  );
+  assert.equal(words[0].simplified, 'yyds');
+});
+
 test('a repeated unknown phrase is counted once', async () => {
   const {notFound} = await importOf('锅锅火\n锅锅火');
   assert.equal(notFound.length, 1);
