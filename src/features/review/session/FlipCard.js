@@ -75,6 +75,7 @@ export const FlipCard = ({front, back, isRevealed, onReveal}) => {
   const handlePress = () => wasSwiped.get() || flip(1);
 
   const swipe = Gesture.Pan()
+    .withTestId('flip-swipe')
     .activeOffsetX([-SWIPE_START, SWIPE_START])
     .failOffsetY([-2 * SWIPE_START, 2 * SWIPE_START])
     .onBegin(() => wasSwiped.set(false))
