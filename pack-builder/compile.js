@@ -18,7 +18,7 @@ export const compileEntries = sources => {
 export const linkExamples = (compiledEntries, sources) => {
   const isTranslated = createTranslationMatcher();
   const sentences = parseSentences(compiledEntries, sources, isTranslated);
-  const entries = rerankByUse(compiledEntries, sentences);
+  const entries = rerankByUse(compiledEntries, sentences, isTranslated);
   for (const entry of entries) {
     entry.measureWords = entry.measureWordEntries.map(
       word => word.frequencyRank,

@@ -18,6 +18,9 @@ const CEDICT = [
   '吐 吐 [tu4] /to vomit/',
   '面 面 [mian4] /face/',
   '麵 面 [mian4] /noodles/',
+  '一 一 [yi1] /one/',
+  '臺 台 [tai2] /classifier for machines/',
+  '檯 台 [tai2] /desk/',
   '王 王 [wang2] /king/',
   '王 王 [Wang2] /surname Wang/',
   '阿爾 阿尔 [A1 er3] /Al/',
@@ -93,6 +96,13 @@ test('the translation selects a reading of polyphones.tsv', () => {
 test('the translation selects the traditional spelling', () => {
   const {sentences} = compileSentences([['我喜欢面。', 'I like noodles.']]);
   assert.equal(sentences[0].traditional, '我喜歡麵。');
+});
+
+test('the translation does not replace a measure word', () => {
+  const {sentences} = compileSentences([
+    ['我买一台。', 'I buy one for my desk.'],
+  ]);
+  assert.equal(sentences[0].traditional, '我買一臺。');
 });
 
 test('the translation selects a surname', () => {

@@ -3,6 +3,7 @@ import {hasOnlyRareSenses} from '../rank/everyday.js';
 
 // Grammar words above this frequency (还, 都, 得) often have no counterpart in English.
 const MAX_TRANSLATED_FREQUENCY = 590;
+const ENDS_WITH_COUNT = /[\d一两三四五六七八九十几这那哪每]$/;
 
 /** Among entries with one spelling and reading (面 and 麵), OpenCC's phrase lists choose. */
 const resolveByScript = (tokens, spellings) => {
@@ -65,9 +66,19 @@ const resolveByTranslation = (entry, english, {spellings, isTranslated}) => {
   return matches.find(other => other.isCommonReading) ?? matches[0] ?? entry;
 };
 
+/** 台 in 一台电脑 is a measure word, even if the translation mentions a desk (檯). */
+const isUsedAsMeasureWord = (entry, previousToken) =>
+  ENDS_WITH_COUNT.test(previousToken?.text ?? '') &&
+  entry.senses.some(sense => sense.text.includes('classifier'));
+
 /** Replaces each token's entry with the entry of that spelling that the sentence means. */
 export const resolveHomographs = (tokens, english, lexicon) =>
-  resolveByScript(tokens, lexicon.spellings).map(({text, entry}) => ({
-    text,
-    entry: entry && resolveByTranslation(entry, english, lexicon),
-  }));
+  resolveByScript(tokens, lexicon.spellings).map((token, index) => {
+    if (!token.entry || isUsedAsMeasureWord(token.entry, tokens[index - 1])) {
+      return token;
+    }
+    return {
+      ...token,
+      entry: resolveByTranslation(token.entry, english, lexicon),
+    };
+  });

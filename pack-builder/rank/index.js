@@ -8,7 +8,7 @@ import {getFrequency} from './frequency.js';
 const OTHER_READING_PENALTY = 250;
 // Keeps 的 dì and 部份 out of the common words, unless sentences use them.
 const SECONDARY_CEILING = 300;
-const TELLING_USES = 3;
+const MIN_USE_COUNT = 3;
 const WELL_DEFINED_SOURCES = ['cedict', 'cidou'];
 
 const byRank = (a, b) =>
@@ -72,25 +72,36 @@ export const rankEntries = (entries, sources) => {
  * Corrects the ranks by use in sentences, which shows the second readings that
  * are common (得 děi, 长 zhǎng) and the spoken words that written lists rate low.
  */
-export const rerankByUse = (entries, sentences) => {
+export const rerankByUse = (entries, sentences, isTranslated) => {
   const uses = new Map();
-  const words = sentences
-    .flatMap(({tokens}) => tokens)
-    .filter(({entry}) => entry);
-  words.forEach(({entry}) => addTo(uses, entry));
-  const isTelling = entry =>
-    uses.get(entry) >= TELLING_USES && !entry.isName && !entry.lastResort;
+  const translatedUses = new Map();
+  let wordCount = 0;
+  for (const {tokens, en} of sentences) {
+    for (const {entry} of tokens.filter(token => token.entry)) {
+      wordCount += 1;
+      addTo(uses, entry);
+      if (!entry.everyday && isTranslated(entry, en)) {
+        addTo(translatedUses, entry);
+      }
+    }
+  }
+  const hasEnoughUses = entry =>
+    uses.get(entry) >= MIN_USE_COUNT && !entry.isName && !entry.lastResort;
 
   for (const group of bySimplified(entries).values()) {
     const [everyday, ...others] = group;
     const total = group.reduce((sum, entry) => sum + (uses.get(entry) ?? 0), 0);
-    if (isTelling(everyday) && isAllHanzi(everyday.simplified)) {
-      const observed = 100 * Math.log10(((total - 1) / words.length) * 1e9);
+    if (hasEnoughUses(everyday) && isAllHanzi(everyday.simplified)) {
+      const observed = 100 * Math.log10(((total - 1) / wordCount) * 1e9);
       everyday.frequency += Math.round(
         Math.max(0, observed - everyday.frequency) / 2,
       );
     }
-    for (const other of others.filter(isTelling)) {
+    // OpenCC also selects 里 over 裡 inside names, which are not uses of that entry.
+    const isConfirmed = other =>
+      other.reading !== everyday.reading ||
+      translatedUses.get(other) >= MIN_USE_COUNT;
+    for (const other of others.filter(hasEnoughUses).filter(isConfirmed)) {
       const share = Math.floor(100 * Math.log10(uses.get(other) / (total + 1)));
       other.frequency = Math.max(other.frequency, everyday.frequency + share);
       other.kind = hasOnlyRareSenses(other) ? 'rare' : 'word';
