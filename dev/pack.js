@@ -34,7 +34,7 @@ export const gatherSources = async options => {
   return {hasTexts, hasRecordings};
 };
 
-const build = async ({hasTexts, hasRecordings}, folders, log) => {
+const build = async ({hasTexts, hasRecordings}, directories, log) => {
   log('Building the dictionary pack');
   // Loaded only now: the builder's tables would slow down every start.
   const {recordedVoice} = await import('../pack-builder/audio/index.js');
@@ -44,45 +44,50 @@ const build = async ({hasTexts, hasRecordings}, folders, log) => {
   const {syntheticVoice} = await import('./voice/index.js');
   return buildPack({
     sources: hasTexts
-      ? readAllSources(folders.sourcesDirectory)
+      ? readAllSources(directories.sourcesDirectory)
       : readNpmSources(),
     voice: hasRecordings
-      ? recordedVoice(folders.sourcesDirectory)
+      ? recordedVoice(directories.sourcesDirectory)
       : syntheticVoice(),
-    directory: folders.packDirectory,
-    cacheDirectory: folders.cacheDirectory,
+    directory: directories.packDirectory,
+    cacheDirectory: directories.cacheDirectory,
     log,
   });
 };
 
-/** Gives the folder of an up-to-date pack. One named by CIDOU_PACK_DIR is used as it is. */
+/** Returns the builder's directories. CIDOU_SOURCES defaults to SHARED_SOURCES if that exists. */
+export const readDevDirectories = (env = process.env) => {
+  const sharedSources = existsSync(SHARED_SOURCES) ? SHARED_SOURCES : undefined;
+  return readFolders({
+    ...env,
+    CIDOU_SOURCES: env.CIDOU_SOURCES || sharedSources,
+  });
+};
+
+/** Returns the directory of an up-to-date pack. One named by CIDOU_PACK_DIR is used as it is. */
 export const ensureDevPack = async ({
   env = process.env,
   log = console.log,
 } = {}) => {
-  const sharedSources = existsSync(SHARED_SOURCES) ? SHARED_SOURCES : undefined;
-  const folders = readFolders({
-    ...env,
-    CIDOU_SOURCES: env.CIDOU_SOURCES || sharedSources,
-  });
-  const directory = folders.packDirectory;
+  const directories = readDevDirectories(env);
+  const directory = directories.packDirectory;
 
   if (env.CIDOU_PACK_DIR) {
     if (!currentPack(directory)) {
       throw new BuildError(
-        `CIDOU_PACK_DIR names ${directory}, which holds no pack. Unset it, or run "npm run pack:build".`,
+        `CIDOU_PACK_DIR=${directory} contains no pack. Unset it, or run "npm run pack:build".`,
       );
     }
     return directory;
   }
   const available = await gatherSources({
-    directory: folders.sourcesDirectory,
+    directory: directories.sourcesDirectory,
     log,
   });
   await buildIfStale({
     directory,
     inputs: JSON.stringify({...available, builder: builderFingerprint()}),
-    build: () => build(available, folders, log),
+    build: () => build(available, directories, log),
   });
   return directory;
 };
