@@ -1,7 +1,3 @@
-import {z} from 'zod';
-
 export const MAX_PHOTO_SIDE_PIXELS = 1600;
 export const MAX_SCANS_PER_DAY = 100;
 export const MAX_RECENT_SCANS = 20;
-
-export const scanIdSchema = z.uuid('The scan id must be a UUID.');

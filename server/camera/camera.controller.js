@@ -9,7 +9,7 @@ import {
   Post,
   Res,
 } from '@nestjs/common';
-import {scanIdSchema} from '../../core/validation/camera.js';
+import {idSchema} from '../../core/validation/ids.js';
 import {AcceptsImage, CurrentUser, UploadedImage} from '../common/index.js';
 import {RequiresAccess} from '../entitlement/access.guard.js';
 import {CameraService} from './camera.service.js';
@@ -42,7 +42,7 @@ export class CameraController {
 
   @Delete('scans/:id')
   @HttpCode(204)
-  @Bind(CurrentUser(), Param('id', {schema: scanIdSchema}))
+  @Bind(CurrentUser(), Param('id', {schema: idSchema}))
   deleteScan(user, id) {
     return this.scans.deleteScan(user, id);
   }

@@ -3,6 +3,7 @@ import {EventEmitter, once} from 'node:events';
 import {after, beforeEach, test} from 'node:test';
 import {MAX_RECENT_SCANS} from '../../core/validation/camera.js';
 import {getPackagedModels} from '../../dev/ocr.js';
+import {createImageForm} from '../../test/support/imageForm.js';
 import {MENU_LINES, drawMenu, drawSign} from '../../test/support/images.js';
 import {buildTestPack} from '../../test/support/pack.js';
 import {startTestServer} from '../../test/support/server.js';
@@ -36,13 +37,8 @@ beforeEach(async () => {
   learner = await server.signIn();
 });
 
-const createForm = image => {
-  const form = new FormData();
-  form.append('image', new Blob([image], {type: 'image/jpeg'}), 'image.jpg');
-  return form;
-};
-
-const postImage = image => learner.post('/camera/translate', createForm(image));
+const postImage = image =>
+  learner.post('/camera/translate', createImageForm(image));
 
 const getScans = async client => (await client.get('/camera/scans')).body.scans;
 
@@ -94,7 +90,7 @@ for (const [description, image, expectedStatus] of INVALID_UPLOADS) {
 test('rejects a request with no session', async () => {
   const {status} = await server.post(
     '/camera/translate',
-    createForm(blankImage),
+    createImageForm(blankImage),
   );
   assert.equal(status, 401);
 });
@@ -125,7 +121,7 @@ test('does not count a scan whose client disconnects', async context => {
   const controller = new AbortController();
   const request = learner.fetch('/camera/translate', {
     method: 'POST',
-    body: createForm(signImage),
+    body: createImageForm(signImage),
     signal: controller.signal,
   });
   await waitUntil(() => createScan.mock.callCount() === 1);

@@ -8,14 +8,11 @@ import {
   drawMenu,
   drawSign,
 } from '../../test/support/images.js';
-import {buildTestPack} from '../../test/support/pack.js';
-import {DictionaryService} from '../dictionary/dictionary.service.js';
+import {openTestDictionary} from '../../test/support/dictionary.js';
 import {createOcrClient} from './ocr/createOcrClient.js';
 import {recognizeLines} from './recognizeLines.js';
 
-const dictionary = new DictionaryService({
-  packDir: (await buildTestPack()).directory,
-});
+const dictionary = await openTestDictionary();
 const ocr = createOcrClient(getPackagedModels);
 after(ocr.onApplicationShutdown);
 

@@ -1,5 +1,6 @@
 import {setImmediate} from 'node:timers/promises';
 import {phraseOf} from '../../core/phrases.js';
+import {MENU_GLOSSES} from './menuGlosses.js';
 import {translateWithModel} from './translateWithModel.js';
 
 const EDGE_PUNCTUATION =
@@ -26,7 +27,7 @@ const mergeLiteralTokens = tokens => {
 /** Returns a token's first sense without parentheses, or its text if it has no entry. */
 const getShortGloss = ({gloss, text}) => {
   if (!gloss) return text.replace(EDGE_PUNCTUATION, '');
-  const [firstSense] = gloss.replace(/\([^)]*\)/g, '').split(';');
+  const [firstSense] = gloss.replace(/ ?\([^)]*\)/g, '').split(/[;,] /);
   return firstSense.trim() || gloss;
 };
 
@@ -41,12 +42,18 @@ const findLineEntry = async (contentTokens, dictionary) => {
   return entryId ? dictionary.entry(entryId) : null;
 };
 
+const applyMenuGloss = token => ({
+  ...token,
+  gloss: MENU_GLOSSES.get(token.simplified) ?? token.gloss,
+});
+
 const annotateLine = async (line, dictionary) => {
   // SQLite lookups are synchronous, so yield to the event loop between lines.
   await setImmediate();
   const [sentence] = await dictionary.annotate([line.text]);
   const tokens = mergeLiteralTokens(sentence.tokens);
-  const contentTokens = tokens.filter(isContentToken);
+  const glossedTokens = line.price ? tokens.map(applyMenuGloss) : tokens;
+  const contentTokens = glossedTokens.filter(isContentToken);
   const entry = await findLineEntry(contentTokens, dictionary);
   return {...line, sentence, tokens, contentTokens, entry};
 };

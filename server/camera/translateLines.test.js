@@ -1,14 +1,11 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
-import {buildTestPack} from '../../test/support/pack.js';
+import {openTestDictionary} from '../../test/support/dictionary.js';
 import {HANG, createScriptedModel} from '../../test/support/scriptedModel.js';
-import {DictionaryService} from '../dictionary/dictionary.service.js';
 import {translateLines} from './translateLines.js';
 
 const SENTENCES = ['学生喝茶', '老师吃火锅'];
-const dictionary = new DictionaryService({
-  packDir: (await buildTestPack()).directory,
-});
+const dictionary = await openTestDictionary();
 
 const translateTexts = (
   texts,
@@ -59,6 +56,11 @@ test('glosses word by word when there is no model', async () => {
 test('keeps a numeric expression whole in a word-by-word gloss', async () => {
   const [line] = await translateTexts(['学生：9:00-21:00']);
   assert.equal(line.translation, 'student · 9:00-21:00');
+});
+
+test('uses menu senses in a line that has a price', async () => {
+  const [line] = await translateTexts(['炸鸡丁'], {price: '18'});
+  assert.match(line.word.gloss, /chicken · diced$/);
 });
 
 test('sends no request when every line is an entry', async () => {

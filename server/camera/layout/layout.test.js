@@ -1,16 +1,13 @@
 import assert from 'node:assert/strict';
 import {test} from 'node:test';
 import fc from 'fast-check';
-import {buildTestPack} from '../../../test/support/pack.js';
-import {DictionaryService} from '../../dictionary/dictionary.service.js';
+import {openTestDictionary} from '../../../test/support/dictionary.js';
 import {rotatePoint} from '../geometry.js';
 import {layOutLines} from './index.js';
 
 const GLYPH_SIZE = 40;
 const PROPERTY_OPTIONS = {seed: 6, numRuns: 60};
-const dictionary = new DictionaryService({
-  packDir: (await buildTestPack()).directory,
-});
+const dictionary = await openTestDictionary();
 
 /** Returns a horizontal OCR box whose top left is at `x`, `y` in glyph sizes. */
 const createBox = (text, x = 0, y = 0, probability = 1) => ({

@@ -17,7 +17,7 @@ const MAX_THICKNESS_PIXELS = 160;
 const MAX_SCALE_FOR_RETRY = 0.75;
 // Without padding, the model misses text that touches the image's edge.
 const PADDING_PIXELS = 24;
-const MAX_BOXES = 250;
+const MAX_BOXES = 600;
 
 const computeThickness = corners => {
   const {width, height} = measureBox(corners);

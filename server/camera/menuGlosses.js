@@ -1,0 +1,52 @@
+/**
+ * The menu senses of words whose first dictionary sense misleads in a dish name,
+ * such as 丁 ("male adult") and 丝 ("silk"). Keys are simplified. Model-written.
+ */
+export const MENU_GLOSSES = new Map([
+  // Cooking methods
+  ['炒', 'stir-fried'],
+  ['爆', 'flash-fried'],
+  ['煎', 'pan-fried'],
+  ['炸', 'deep-fried'],
+  ['蒸', 'steamed'],
+  ['清蒸', 'steamed'],
+  ['煮', 'boiled'],
+  ['烫', 'blanched'],
+  ['烤', 'roast'],
+  ['烧', 'braised or roast'],
+  ['红烧', 'soy-braised'],
+  ['卤', 'soy-stewed'],
+  ['焖', 'braised'],
+  ['烩', 'stewed'],
+  ['炖', 'stewed'],
+  ['拌', 'tossed'],
+  ['干', 'dry'],
+  ['酱', 'sauce'],
+  // Ingredients
+  ['猪', 'pork'],
+  ['牛', 'beef'],
+  ['羊', 'lamb'],
+  ['鸡', 'chicken'],
+  ['奶', 'milk'],
+  ['筋', 'tendon'],
+  ['牛筋', 'beef tendon'],
+  ['肚', 'tripe'],
+  ['蒜蓉', 'minced garlic'],
+  ['饭', 'rice'],
+  ['粉', 'rice noodles'],
+  ['饼', 'pancake'],
+  // Cuts and servings
+  ['丝', 'shredded'],
+  ['丁', 'diced'],
+  ['片', 'sliced'],
+  ['排', 'cutlet'],
+  ['扒', 'steak'],
+  ['串', 'skewer'],
+  ['煲', 'clay pot'],
+  ['大', 'large'],
+  // Descriptions
+  ['招牌', 'signature'],
+  ['素', 'vegetarian'],
+  ['麻', 'numbing'],
+  ['滑', 'tender'],
+]);
