@@ -38,6 +38,15 @@ const CameraPermissionGate = ({children}) => {
           icon="settings-outline"
           onPress={() => outside.platform.openSettings()}
         />
+        {/* Android also reports an expired one-time permission as denied. */}
+        {permission.canAskAgain && (
+          <Button
+            kind="secondary"
+            title="Ask me again"
+            icon="camera-outline"
+            onPress={requestPermission}
+          />
+        )}
       </NoPreview>
     );
   }

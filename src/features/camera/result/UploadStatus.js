@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import dayjs from 'dayjs';
 import {useEffect, useState} from 'react';
 import {
   Button,
@@ -7,9 +6,10 @@ import {
   LoadingView,
   StateView,
 } from '../../../components/index.js';
+import {formatResetTime} from '../../../services/formatResetTime.js';
 import {useOnline} from '../../../services/network.js';
 
-export const SLOW_UPLOAD_MS = 8000;
+const SLOW_UPLOAD_MS = 8000;
 
 const UploadProgress = () => {
   const [isSlow, setIsSlow] = useState(false);
@@ -66,13 +66,13 @@ export const UploadStatus = ({query}) => {
     return <UploadProgress />;
   }
   if (error.code === 'daily_limit') {
-    const resetTime = dayjs(error.data.resetsAt).format('dddd [at] h:mm a');
+    const resetTime = formatResetTime(error.data.resetsAt);
     return (
       <StateView
         icon="hourglass-outline"
         fill="sun"
         title="No scans left today"
-        message={`${error.message} You can scan again on ${resetTime}, and this photo is kept.`}
+        message={`${error.message} You can scan again ${resetTime}, and this photo is kept.`}
       />
     );
   }
