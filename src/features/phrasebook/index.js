@@ -4,7 +4,7 @@ import {startSync} from '../../services/sync/index.js';
 import {ImportScreen} from './import/ImportScreen.js';
 import {PhrasebookScreen} from './PhrasebookScreen.js';
 
-export {useIsStarred, useStarCount} from './starActions.js';
+export {useIsStarred} from './starActions.js';
 export {StarButton} from './StarButton.js';
 export {SyncStatus} from './SyncStatus.js';
 

@@ -9,8 +9,6 @@ import {showToast} from '../../store/toast.js';
 
 export const useIsStarred = id => useStarredIds(state => state.ids.has(id));
 
-export const useStarCount = () => useStarredIds(state => state.ids.size);
-
 const warnOfFailure = () =>
   showToast("Couldn't save that. Free some space and try again.");
 

@@ -25,7 +25,7 @@ export const StatTile = ({fill, value, title, note}) => {
         {title}
       </Text>
       {note && (
-        <Text variant="caption" bold color="onFill" center>
+        <Text variant="caption" color="onFill" center>
           {note}
         </Text>
       )}

@@ -11,6 +11,7 @@ import {
   Screen,
   Sheet,
   StateView,
+  Text,
   useBottomInset,
   WordRow,
 } from '../../components/index.js';
@@ -50,6 +51,12 @@ const StoppedList = () => {
       data={cards}
       keyExtractor={card => String(card.entryId)}
       renderItem={({item}) => <StoppedRow card={item} />}
+      ListHeaderComponent={
+        <Text variant="small" color="muted">
+          These words stay out of your reviews. Resume one and it picks up where
+          it left off.
+        </Text>
+      }
       ItemSeparatorComponent={Divider}
       contentContainerStyle={{padding: size.gutter, paddingBottom}}
     />
