@@ -1,62 +1,43 @@
-import {createAudioPlayer, setAudioModeAsync} from 'expo-audio';
 import {create} from 'zustand';
 import {outside} from '../config/outside.js';
 import {showToast} from '../store/toast.js';
 import {getDictionary} from './dictionary.js';
 
 const SLOW_RATE = 0.65;
-const RELEASE_DELAY_MS = 2000;
 
 export const usePlayback = create(() => ({audioKey: null}));
 
-let sound = null;
-let latestRequest = 0;
-
-export const prepareAudio = () =>
-  setAudioModeAsync({playsInSilentMode: true, interruptionMode: 'duckOthers'});
+let abortController = null;
 
 export const stopAudio = () => {
-  latestRequest += 1;
+  abortController?.abort();
   usePlayback.setState({audioKey: null});
-  if (!sound) {
-    return;
-  }
-  const {player, clip, subscription} = sound;
-  sound = null;
-  subscription.remove();
-  // Browsers raise an error when a sound is stopped before it has begun.
-  player.muted = true;
-  setTimeout(() => {
-    player.remove();
-    player.release();
-    clip.release();
-  }, RELEASE_DELAY_MS);
 };
 
+const getErrorMessage = error =>
+  error.isNetwork
+    ? 'Download the dictionary to hear words offline'
+    : "Couldn't play that. Try again.";
+
+/** Stops the current sound and plays `audioKey`. A failure shows a toast and never rejects. */
 export const playAudio = async (audioKey, {slow = false} = {}) => {
   stopAudio();
-  const request = latestRequest;
+  abortController = new AbortController();
+  const {signal} = abortController;
   try {
     const bytes = await getDictionary().audio(audioKey);
-    if (request !== latestRequest) {
+    if (signal.aborted) {
       return;
     }
-    const clip = outside.platform.createAudioClip(bytes);
-    const player = createAudioPlayer({uri: clip.uri});
-    const subscription = player.addListener('playbackStatusUpdate', status => {
-      if (status.didJustFinish) {
-        stopAudio();
-      }
-    });
-    sound = {player, clip, subscription};
-    player.setPlaybackRate(slow ? SLOW_RATE : 1, 'high');
-    player.play();
     usePlayback.setState({audioKey});
+    const rate = slow ? SLOW_RATE : 1;
+    await outside.platform.playSound(bytes, {rate, signal});
   } catch (error) {
-    showToast(
-      error.isNetwork
-        ? 'Download the dictionary to hear words offline'
-        : "Couldn't play that. Try again.",
-    );
+    if (!signal.aborted) {
+      showToast(getErrorMessage(error));
+    }
+  }
+  if (!signal.aborted) {
+    usePlayback.setState({audioKey: null});
   }
 };

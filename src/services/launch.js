@@ -1,6 +1,8 @@
 import {loadFonts} from '../theme/loadFonts.js';
-import {prepareAudio} from './audio.js';
+import {stopAudio} from './audio.js';
 import {openDeviceDatabase} from './database/index.js';
+import {onBackground} from './foreground.js';
+import {watchKeyboard} from './keyboard.js';
 import {onReconnect, watchNetwork} from './network.js';
 import {retryFailedQueries} from './queryClient.js';
 import {restoreSession} from './session.js';
@@ -16,10 +18,13 @@ const openDevice = async features => {
 /** All that comes before the first screen. None of it waits for the network. */
 export const launch = async features => {
   watchNetwork();
+  watchKeyboard();
   onReconnect(retryFailedQueries);
+  // expo-audio would otherwise resume mid-word when the app returns.
+  onBackground(stopAudio);
   await Promise.all([
     openDevice(features),
-    // The app is usable with system fonts and the default audio mode.
-    Promise.allSettled([loadFonts(), prepareAudio()]),
+    // The app is usable with system fonts.
+    loadFonts().catch(() => {}),
   ]);
 };

@@ -1,9 +1,9 @@
-// The subset of expo-file-system that packFiles uses, backed by a temporary directory.
+// The subset of expo-file-system that the app uses, backed by a temporary directory.
 // Where the module's Swift and Kotlin sources differ, this follows the stricter one.
 import fs from 'node:fs';
 import {tmpdir} from 'node:os';
 import {basename, dirname, join} from 'node:path';
-import {pathToFileURL} from 'node:url';
+import {fileURLToPath, pathToFileURL} from 'node:url';
 
 /** Tests lower `capacityBytes` to simulate a full disk. */
 export const disk = {root: null, capacityBytes: null};
@@ -65,8 +65,11 @@ class FileHandle {
 }
 
 class FileSystemPath {
-  constructor(...segments) {
-    this.path = join(...segments.map(segment => segment.path ?? segment));
+  /** `parent` is a Directory, a file URI or a path. */
+  constructor(parent, ...names) {
+    const location = parent.path ?? parent;
+    const isUri = location.startsWith('file:');
+    this.path = join(isUri ? fileURLToPath(location) : location, ...names);
   }
 
   get uri() {
@@ -100,6 +103,10 @@ export class File extends FileSystemPath {
     fs.writeFileSync(this.path, '', {flag: 'wx'});
   }
 
+  write(contents) {
+    fs.writeFileSync(this.path, contents);
+  }
+
   open(mode) {
     return new FileHandle(this.path, mode);
   }
@@ -125,6 +132,9 @@ export class Directory extends FileSystemPath {
 export const Paths = {
   get document() {
     return new Directory(disk.root, 'Documents');
+  },
+  get cache() {
+    return new Directory(disk.root, 'Caches');
   },
   get availableDiskSpace() {
     return getFreeBytes();

@@ -10,9 +10,18 @@ const closeDatabase = database => {
 
 export const closeAllDatabases = () => openDatabases.forEach(closeDatabase);
 
-/** Like expo-sqlite, creates an empty database if the file is missing. */
+const executeStatement = (statement, params) =>
+  statement.reader
+    ? {getAllAsync: async () => statement.all(params)}
+    : statement.run(params);
+
+/**
+ * Like expo-sqlite, creates an empty database if the file is missing. Without
+ * `directoryUri` the database is in memory.
+ */
 export const openDatabaseAsync = async (name, options, directoryUri) => {
-  const database = new Database(fileURLToPath(directoryUri + name));
+  const path = directoryUri ? fileURLToPath(directoryUri + name) : ':memory:';
+  const database = new Database(path);
   openDatabases.add(database);
   return {
     execAsync: async sql => {
@@ -21,9 +30,7 @@ export const openDatabaseAsync = async (name, options, directoryUri) => {
     prepareAsync: async sql => {
       const statement = database.prepare(sql);
       return {
-        executeAsync: async params => ({
-          getAllAsync: async () => statement.all(params),
-        }),
+        executeAsync: async params => executeStatement(statement, params),
         finalizeAsync: async () => {},
       };
     },
