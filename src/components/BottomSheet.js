@@ -1,58 +1,10 @@
-import {KeyboardAvoidingView, Modal, Pressable, View} from 'react-native';
-import {useReducedMotion} from 'react-native-reanimated';
-import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {makeStyles, radius, size} from '../theme/index.js';
-import {Heading} from './Heading.js';
-import {ScrollBody} from './Screen.js';
+import {SheetConfirmHost} from './ConfirmHost.js';
+import {ModalSheet} from './ModalSheet.js';
 
-/** A modal sheet. Give it a button that closes it: the backdrop is only a shortcut. */
-export const BottomSheet = ({visible, title, twin, onClose, children}) => {
-  const styles = useStyles();
-  const paddingBottom = size.gutter + useSafeAreaInsets().bottom;
-  return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visible}
-      aria-label={title}
-      animationType={useReducedMotion() ? 'none' : 'fade'}
-      onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          style={styles.backdrop}
-          onPress={onClose}
-        />
-        <View style={styles.sheet}>
-          <ScrollBody style={[styles.body, {paddingBottom}]}>
-            <Heading variant="heading" title={title} twin={twin} />
-            {children}
-          </ScrollBody>
-        </View>
-      </KeyboardAvoidingView>
-    </Modal>
-  );
-};
-
-const useStyles = makeStyles(colors => ({
-  scrim: {flex: 1, backgroundColor: colors.scrim},
-  backdrop: {
-    flexGrow: 1,
-    minHeight: 80,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
-  },
-  sheet: {
-    flexShrink: 1,
-    width: '100%',
-    maxWidth: size.column,
-    alignSelf: 'center',
-    overflow: 'hidden',
-    backgroundColor: colors.card,
-    borderTopLeftRadius: radius.sheet,
-    borderTopRightRadius: radius.sheet,
-  },
-  body: {paddingTop: 28},
-}));
+/** A modal sheet. Include a button that closes it: screen readers skip the backdrop. */
+export const BottomSheet = ({children, ...props}) => (
+  <ModalSheet {...props}>
+    {children}
+    {props.visible && <SheetConfirmHost />}
+  </ModalSheet>
+);

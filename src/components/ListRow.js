@@ -1,5 +1,5 @@
-import {View} from 'react-native';
-import {makeStyles, radius} from '../theme/index.js';
+import {StyleSheet, Switch, View} from 'react-native';
+import {useColors} from '../theme/index.js';
 import {Icon} from './Icon.js';
 import {Text} from './Text.js';
 import {Touchable} from './Touchable.js';
@@ -13,32 +13,29 @@ export const ListRow = ({
   color = 'text',
   children = <Icon name="chevron-forward" size={18} />,
   ...props
-}) => {
-  const styles = useStyles();
-  return (
-    <Touchable style={styles.row} {...props}>
-      {icon && <Icon name={icon} color={color} />}
-      <View style={styles.texts}>
-        <Text color={color}>{title}</Text>
-        {detail ? (
-          <Text variant="small" color="muted">
-            {detail}
-          </Text>
-        ) : null}
-      </View>
-      {value != null && (
+}) => (
+  <Touchable style={styles.row} {...props}>
+    {icon && <Icon name={icon} color={color} />}
+    <View style={styles.texts}>
+      <Text color={color}>{title}</Text>
+      {detail ? (
         <Text variant="small" color="muted">
-          {value}
+          {detail}
         </Text>
-      )}
-      {children}
-    </Touchable>
-  );
-};
+      ) : null}
+    </View>
+    {value != null && (
+      <Text variant="small" color="muted" style={styles.value}>
+        {value}
+      </Text>
+    )}
+    {children}
+  </Touchable>
+);
 
 /** The whole row is the switch, so that it is one large target. */
 export const SwitchRow = ({checked, onChange, ...props}) => {
-  const styles = useStyles();
+  const colors = useColors();
   return (
     <ListRow
       role="switch"
@@ -46,14 +43,20 @@ export const SwitchRow = ({checked, onChange, ...props}) => {
       aria-checked={checked}
       onPress={() => onChange(!checked)}
       {...props}>
-      <View style={[styles.track, checked && styles.trackOn]}>
-        <View style={styles.thumb} />
+      <View aria-hidden inert style={styles.switchFrame}>
+        <Switch
+          value={checked}
+          trackColor={{false: colors.outline, true: colors.sky}}
+          ios_backgroundColor={colors.outline}
+          thumbColor={colors.white}
+          activeThumbColor={colors.white}
+        />
       </View>
     </ListRow>
   );
 };
 
-const useStyles = makeStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     minHeight: 50,
     flexDirection: 'row',
@@ -62,17 +65,7 @@ const useStyles = makeStyles(colors => ({
     paddingVertical: 8,
   },
   texts: {flex: 1},
-  track: {
-    width: 50,
-    padding: 3,
-    borderRadius: radius.pill,
-    backgroundColor: colors.outline,
-  },
-  trackOn: {alignItems: 'flex-end', backgroundColor: colors.sky},
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: radius.pill,
-    backgroundColor: colors.white,
-  },
-}));
+  // Leaves the title most of the row at large text sizes.
+  value: {maxWidth: '40%', textAlign: 'right'},
+  switchFrame: {pointerEvents: 'none'},
+});

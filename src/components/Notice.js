@@ -3,6 +3,7 @@ import {Icon} from './Icon.js';
 import {inkOn} from './inkOn.js';
 import {Tile} from './Surfaces.js';
 import {Text} from './Text.js';
+import {useAnnouncement} from './useAnnouncement.js';
 
 /** A message within a screen. Children, such as a link button, go on the right. */
 export const Notice = ({
@@ -14,6 +15,7 @@ export const Notice = ({
   children,
 }) => {
   const color = error ? 'danger' : inkOn(fill);
+  useAnnouncement(error ? message : null);
   return (
     <Tile fill={fill} style={[styles.notice, style]}>
       <Icon name={icon} size={24} color={color} />

@@ -1,13 +1,17 @@
 import {BottomTabBarHeightContext} from '@react-navigation/bottom-tabs';
 import {useContext} from 'react';
-import {KeyboardAvoidingView, ScrollView, View} from 'react-native';
+import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboard} from '../services/keyboard.js';
 import {makeStyles, radius, size, useColors} from '../theme/index.js';
+import {FormScrollView} from './FormScrollView.js';
 
-/** Room for the home bar, unless the tab bar already gives it. */
+/** Returns the bottom safe-area inset, or 0 if the tab bar or the keyboard covers it. */
 export const useBottomInset = () => {
   const {bottom} = useSafeAreaInsets();
-  return useContext(BottomTabBarHeightContext) === undefined ? bottom : 0;
+  const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const hasKeyboard = useKeyboard(state => state.height > 0);
+  return hasTabBar || hasKeyboard ? 0 : bottom;
 };
 
 /** A page that stays clear of the status bar and the keyboard. */
@@ -29,8 +33,7 @@ export const Sheet = ({style, children}) => (
 
 /** Scrolling content with gutters. */
 export const ScrollBody = ({style, ...props}) => (
-  <ScrollView
-    keyboardShouldPersistTaps="handled"
+  <FormScrollView
     contentContainerStyle={[
       useStyles().body,
       {paddingBottom: size.gutter + useBottomInset()},
@@ -51,7 +54,10 @@ export const Footer = ({style, children}) => (
 const useStyles = makeStyles(colors => ({
   screen: {flex: 1},
   sheet: {
-    flex: 1,
+    // Not `flex: 1`, with which Yoga ignores a caller's flexBasis: 'auto'.
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
     overflow: 'hidden',
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.sheet,

@@ -1,5 +1,6 @@
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 import {makeStyles, radius, size} from '../theme/index.js';
+import {FormScrollView} from './FormScrollView.js';
 import {useBottomInset} from './Screen.js';
 
 /**
@@ -11,9 +12,8 @@ export const SheetPage = ({intro, grow = 'sheet', children, ...props}) => {
   const styles = useStyles();
   const paddingBottom = size.gap + useBottomInset();
   return (
-    <ScrollView
+    <FormScrollView
       bounces={false}
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.grown}
       {...props}>
       <View style={[styles.intro, grow === 'intro' && styles.grown]}>
@@ -27,7 +27,7 @@ export const SheetPage = ({intro, grow = 'sheet', children, ...props}) => {
         ]}>
         {children}
       </View>
-    </ScrollView>
+    </FormScrollView>
   );
 };
 

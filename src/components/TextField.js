@@ -1,9 +1,23 @@
 import {useState} from 'react';
-import {TextInput, View} from 'react-native';
-import {fonts, makeStyles, useColors, useScheme} from '../theme/index.js';
+import {DynamicColorIOS, Platform, TextInput, View} from 'react-native';
+import {
+  fonts,
+  makeStyles,
+  palettes,
+  useColors,
+  useScheme,
+} from '../theme/index.js';
 import {Icon} from './Icon.js';
 import {Row} from './Row.js';
 import {Text} from './Text.js';
+import {useAnnouncement} from './useAnnouncement.js';
+
+// iOS resets typed text to `defaultValue` when the color prop changes, as it would
+// on a switch to dark mode. A dynamic color is the same prop in both schemes.
+const getInputColor = colors =>
+  Platform.OS === 'ios'
+    ? DynamicColorIOS({light: palettes.light.text, dark: palettes.dark.text})
+    : colors.text;
 
 /**
  * A pill input; children go inside it, on the right. Give it `defaultValue`, and
@@ -27,6 +41,7 @@ export const TextField = ({
   const colors = useColors();
   const [focused, setFocused] = useState(false);
   const border = error ? 'danger' : focused ? 'sky' : fill;
+  useAnnouncement(error);
 
   const handleFocus = event => {
     setFocused(true);
@@ -82,12 +97,12 @@ const useStyles = makeStyles(colors => ({
     minHeight: 48,
     maxHeight: 140,
     // A browser's multiline input then grows with its text, as a phone's does.
-    fieldSizing: 'content',
+    ...Platform.select({web: {fieldSizing: 'content'}}),
     paddingVertical: 12,
     paddingRight: 8,
     fontFamily: fonts.regular,
     fontSize: 17,
-    color: colors.text,
+    color: getInputColor(colors),
     // The pill's border shows the focus.
     outlineStyle: 'solid',
     outlineWidth: 0,

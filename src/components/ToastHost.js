@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useKeyboard} from '../services/keyboard.js';
 import {hideToast, useToast} from '../store/toast.js';
 import {beanCorners, makeStyles, shadow, size} from '../theme/index.js';
 import {Text} from './Text.js';
@@ -11,7 +12,10 @@ const ABOVE_BOTTOM_BARS = 96;
 export const ToastHost = () => {
   const styles = useStyles();
   const toast = useToast(state => state.toast);
-  const bottom = useSafeAreaInsets().bottom + ABOVE_BOTTOM_BARS;
+  const keyboardHeight = useKeyboard(state => state.height);
+  const bottom =
+    useSafeAreaInsets().bottom +
+    Math.max(ABOVE_BOTTOM_BARS, keyboardHeight + size.gap);
 
   useEffect(() => {
     if (!toast) {

@@ -1,8 +1,12 @@
-import {Pressable, StyleSheet} from 'react-native';
+import {Platform, Pressable, StyleSheet} from 'react-native';
+
+// iOS has no trait for the tab role, so VoiceOver would read a tab as static text.
+const getPlatformRole = role =>
+  role === 'tab' && Platform.OS === 'ios' ? 'button' : role;
 
 export const Touchable = ({role = 'button', label, style, ...props}) => (
   <Pressable
-    role={role}
+    role={getPlatformRole(role)}
     aria-label={label}
     style={({pressed}) => [
       style,

@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {size} from '../../theme/index.js';
 import {Heading} from '../Heading.js';
 import {Row} from '../Row.js';
@@ -8,8 +8,15 @@ import {Touchable} from '../Touchable.js';
 import {Gloss} from './Gloss.js';
 import {Pinyin} from './Pinyin.js';
 
+const MAX_TWO_COLUMN_FONT_SCALE = 1.2;
+
 /** Shows `character` with its `name`, or else the pinyin and gloss of `word`. */
 export const CharacterTile = ({character, word, name, caption, onPress}) => {
+  const {fontScale} = useWindowDimensions();
+  const cellStyle = [
+    styles.cell,
+    fontScale > MAX_TWO_COLUMN_FONT_SCALE && styles.fullWidthCell,
+  ];
   const tile = (
     <Tile testID="character-tile" style={styles.tile}>
       <Text
@@ -36,11 +43,11 @@ export const CharacterTile = ({character, word, name, caption, onPress}) => {
     </Tile>
   );
   return onPress ? (
-    <Touchable style={styles.cell} onPress={onPress}>
+    <Touchable style={cellStyle} onPress={onPress}>
       {tile}
     </Touchable>
   ) : (
-    <View style={styles.cell}>{tile}</View>
+    <View style={cellStyle}>{tile}</View>
   );
 };
 
@@ -58,6 +65,7 @@ const styles = StyleSheet.create({
   section: {gap: size.gap},
   grid: {alignItems: 'stretch'},
   cell: {flexGrow: 1, flexBasis: '40%', minWidth: 150},
+  fullWidthCell: {flexBasis: '100%'},
   tile: {
     flexGrow: 1,
     flexDirection: 'row',

@@ -1,6 +1,7 @@
 import {keepPreviousData} from '@tanstack/react-query';
 import {ScrollView, StyleSheet} from 'react-native';
 import {Text, Tile, Touchable} from '../../../components/index.js';
+import {useAnnouncement} from '../../../components/useAnnouncement.js';
 import {useDictionaryQuery} from '../../../services/dictionary.js';
 import {beanCorners, size} from '../../../theme/index.js';
 
@@ -12,6 +13,7 @@ export const Candidates = ({strokes, onSelect}) => {
       placeholderData: keepPreviousData,
     },
   );
+  useAnnouncement(error?.message);
   if (error) {
     return (
       <Text center role="alert" variant="small" color="danger">

@@ -14,5 +14,18 @@ export const useSearchText = () => {
     setPreset(({key}) => ({text: newText, key: key + 1, focus}));
   };
 
-  return {text, setText, replace, preset, inputRef};
+  const clear = ({focus}) => {
+    if (preset.text !== '') {
+      replace('', {focus});
+      return;
+    }
+    // Clearing in place keeps the keyboard open; remounting closes and reopens it.
+    setText('');
+    inputRef.current.clear();
+    if (focus) {
+      inputRef.current.focus();
+    }
+  };
+
+  return {text, setText, replace, clear, preset, inputRef};
 };
