@@ -30,6 +30,17 @@ test('a traditional supplement gets a simplified spelling', () => {
   assert.equal(findEntry('银行卡').traditional, '銀行卡');
 });
 
+test('a Taiwanese spelling of a known word becomes its variant', () => {
+  const {entries} = compileWithSupplement(
+    {simplified: '甚么', traditional: '甚麼'},
+    ['什麼 什么 [shen2 me5] /what/'],
+  );
+  assert.deepEqual(
+    entries.map(entry => entry.variants),
+    [['甚么', '甚麼']],
+  );
+});
+
 test('a missing reading is composed from known words', () => {
   const {findEntry} = compileWithSupplement({traditional: '銀行卡'});
   assert.equal(findEntry('银行卡').reading, 'yin2 hang2 ka3');

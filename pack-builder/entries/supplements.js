@@ -3,9 +3,15 @@ import {
   numberedReading,
   parseSyllable,
 } from '../../core/pinyin/index.js';
+import {bySimplified, unique} from '../collections.js';
 import {createEntry} from './createEntry.js';
 import {createReadingGenerator} from './generateReading.js';
-import {fromTraditional, toSimplified, toTraditional} from './scripts.js';
+import {
+  applyMainlandSpellings,
+  fromTraditional,
+  toSimplified,
+  toTraditional,
+} from './scripts.js';
 
 // Characters beyond the basic block and extension A are missing from phones' fonts.
 const HEADWORD = /^[〇\u3400-\u9fff]+(，[\u3400-\u9fff]+)*$/;
@@ -40,6 +46,7 @@ export const createSupplementaryEntries = (
     knownEntries,
     writtenFrequencies,
   );
+  const spellings = bySimplified(knownEntries);
   const taken = new Set(
     knownEntries.flatMap(e => [e.simplified, e.traditional, ...e.variants]),
   );
@@ -74,6 +81,15 @@ export const createSupplementaryEntries = (
       return [];
     }
     const traditional = record.traditional ?? toTraditional(simplified);
+    const [mainEntry] = spellings.get(applyMainlandSpellings(simplified)) ?? [];
+    if (mainEntry) {
+      mainEntry.variants = unique([
+        ...mainEntry.variants,
+        simplified,
+        traditional,
+      ]).filter(variant => variant !== mainEntry.traditional);
+      return [];
+    }
     const entry = withReading({...record, simplified, traditional});
     if (taken.has(traditional) || !entry?.senses.length) {
       return [];

@@ -1,26 +1,10 @@
 import {readFileSync} from 'node:fs';
 import path from 'node:path';
 import Papa from 'papaparse';
-import {toSimplified} from '../entries/scripts.js';
+import {applyMainlandSpellings, toSimplified} from '../entries/scripts.js';
 import {readTabbed} from './lines.js';
 
 const lettersOf = text => text.replace(/[^\p{L}\p{N}]/gu, '');
-
-// Many sentences were converted from traditional characters one by one.
-const MAINLAND_SPELLINGS = [
-  [/甚么/g, '什么'],
-  [/计画/g, '计划'],
-  [/想像/g, '想象'],
-  [/部份/g, '部分'],
-  [/义大利/g, '意大利'],
-  [/(?<![显名原巨专卓土编所昭])著(?![名作称述者])/g, '着'],
-];
-
-const applyMainlandSpellings = text =>
-  MAINLAND_SPELLINGS.reduce(
-    (result, [pattern, spelling]) => result.replace(pattern, spelling),
-    text,
-  );
 
 /** The translated file has no sentence numbers, so they come from the raw one. */
 export const readTatoeba = directory => {
