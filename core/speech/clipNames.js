@@ -7,23 +7,35 @@ const SPEAKERS = [0, 1];
 export const syllableClipName = ({base, tone, hasErhua}, speaker, isFinal) =>
   `${speaker}:${base}${hasErhua ? '+' : ''}${tone}${isFinal ? '' : '-'}`;
 
-const waysToSayWord = (word, endsPhrase) => {
+const NEUTRAL_ER = {base: 'er', tone: 5, hasErhua: false};
+
+const separateErhua = syllable =>
+  syllable.hasErhua ? [{...syllable, hasErhua: false}, NEUTRAL_ER] : [syllable];
+
+const listClipNames = (syllables, speaker, endsPhrase) =>
+  syllables.map((syllable, index) =>
+    syllableClipName(
+      syllable,
+      speaker,
+      endsPhrase && index === syllables.length - 1,
+    ),
+  );
+
+const listClipAlternatives = (word, endsPhrase) => {
   const syllables = syllablesOf(word);
-  const inVoiceOf = speaker =>
-    syllables.map((syllable, index) =>
-      syllableClipName(
-        syllable,
-        speaker,
-        endsPhrase && index === syllables.length - 1,
-      ),
-    );
-  // A lone syllable recorded as a word would drag in the middle of a phrase.
-  const whole = syllables.length === 1 && !endsPhrase ? [] : [[word]];
-  return [...whole, ...SPEAKERS.map(inVoiceOf)];
+  // The pack has erhua clips only for the syllables that some entry has with 儿.
+  const pronunciations = syllables.some(syllable => syllable.hasErhua)
+    ? [syllables, syllables.flatMap(separateErhua)]
+    : [syllables];
+  const joined = pronunciations.flatMap(pronunciation =>
+    SPEAKERS.map(speaker => listClipNames(pronunciation, speaker, endsPhrase)),
+  );
+  // The whole-word recording of a single syllable is too slow inside a phrase.
+  return syllables.length === 1 && !endsPhrase ? joined : [[word], ...joined];
 };
 
 /** For each word of a key, the lists of clips that could say it, best first. */
 export const waysToSay = audioKey =>
   wordsOf(audioKey).map((word, index, words) =>
-    waysToSayWord(word, (words[index + 1] ?? PAUSE) === PAUSE),
+    listClipAlternatives(word, (words[index + 1] ?? PAUSE) === PAUSE),
   );

@@ -137,6 +137,11 @@ test('erhua and an unrecorded syllable each last one syllable', async () => {
   }
 });
 
+test('erhua without a clip plays the syllable, then a neutral er', async () => {
+  assert.deepEqual(await read('hao+4'), await read('hao4er5'));
+  assert.notEqual((await read('hao+4')).length, 0);
+});
+
 test('every syllable of any text made of entries is heard', async () => {
   const others = ['，', '2025', 'Tom'].map(simplified => ({simplified}));
   const tokens = fc.array(fc.constantFrom(...ENTRIES, ...others));

@@ -9,12 +9,13 @@ import {
 const NEUTRAL = 5;
 // A rising tone starts level at mid pitch, which is nearest to a neutral one.
 const TONES_TO_CUT_NEUTRAL_FROM = [2, 3, 4, 1];
-const CHANGED_YI_AND_BU = 'yi2 yi4 yi5 bu2 bu5';
+// 一, 不 and 儿 have these sounds only next to other words.
+const CONTEXTUAL_SYLLABLES = 'yi2 yi4 yi5 bu2 bu5 er5';
 
 /** Every `{base, tone, hasErhua, isFinal}` that a text made of entries can need. */
 const neededSyllables = entries => {
   const keys = entries.map(entry => audioKeyOf([entry]));
-  const written = [...keys, ...SPELLING_SYLLABLES, CHANGED_YI_AND_BU]
+  const written = [...keys, ...SPELLING_SYLLABLES, CONTEXTUAL_SYLLABLES]
     .join('')
     .split(/(?<=\d)[ ,]*/);
   return syllablesOf([...new Set(written)].join('')).flatMap(syllable => [
