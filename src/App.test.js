@@ -1,3 +1,6 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {AppState, DeviceEventEmitter, Platform} from 'react-native';
+import {getLatestPlayer} from '../test/jest/phone/fakeAudio.js';
 import {
   disconnectNetwork,
   expectText,
@@ -63,6 +66,22 @@ const OTHER_SCREENS = [
   'Welcome',
 ];
 
+const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+
+const openEntry = async query => {
+  const {results} = await getDictionary().search(query);
+  await openRoute('Entry', {id: results[0].id});
+};
+
+const moveToBackground = () =>
+  act(async () => {
+    for (const [eventName, listener] of AppState.addEventListener.mock.calls) {
+      if (eventName === 'change') {
+        listener('background');
+      }
+    }
+  });
+
 const openTab = name => openRoute('Home', {screen: name});
 
 test('TAB_CASES covers every tab', () => {
@@ -117,9 +136,18 @@ describe('a subscriber', () => {
   );
 
   test('Entry renders', async () => {
-    const {results} = await getDictionary().search('火锅');
-    await openRoute('Entry', {id: results[0].id});
+    await openEntry('火锅');
     await expectText(/hot ?pot/);
+  });
+
+  test('backgrounding stops the sound', async () => {
+    await openEntry('火锅');
+    await pressButton('Play audio');
+    await waitFor(() =>
+      expect(getLatestPlayer().release).not.toHaveBeenCalled(),
+    );
+    await moveToBackground();
+    expect(getLatestPlayer().release).toHaveBeenCalled();
   });
 
   test('ScanResult renders the translation of a captured photo', async () => {
@@ -132,6 +160,14 @@ describe('a subscriber', () => {
     await renderApp();
     await pressButton('Draw a character');
     await expectText('Draw a character, in any stroke order');
+  });
+
+  testOnAndroid('the back button closes the handwriting pad', async () => {
+    await renderApp();
+    await pressButton('Draw a character');
+    await screen.findByTestId('handwriting-pad');
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    expect(screen.queryByTestId('handwriting-pad')).toBeNull();
   });
 
   test('the back of a card renders', async () => {

@@ -38,6 +38,9 @@ const findElementErrors = ({type, props, children}) => {
   if (props.role && !ROLES.includes(props.role)) {
     errors.push(`unknown role "${props.role}"`);
   }
+  if (/NaN|Infinity|undefined/.test(props.d ?? '')) {
+    errors.push(`invalid path data "${props.d}"`);
+  }
   const text = children?.find(child => typeof child === 'string');
   if (text !== undefined && type !== 'Text') {
     errors.push(`text "${text}" outside <Text>`);

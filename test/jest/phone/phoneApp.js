@@ -4,6 +4,7 @@ import NetInfo from '@react-native-community/netinfo';
 import {
   act,
   configure,
+  fireEvent,
   fireEventAsync,
   renderAsync,
   screen,
@@ -119,7 +120,10 @@ export const pressButton = async name => {
     expect(isTouchable(match)).toBe(true);
     return match;
   });
-  await fireEventAsync.press(button);
+  // fireEventAsync would await the handler, which can outlast the test, as playAudio does.
+  await act(async () => {
+    fireEvent.press(button);
+  });
 };
 
 export const typeText = async (label, text) =>
