@@ -7,6 +7,8 @@ import {IconButton} from './IconButton.js';
 import {Row} from './Row.js';
 
 const NARROW = 360;
+// Above this, the twin would truncate a one-line title.
+const MAX_TWIN_FONT_SCALE = 1.3;
 
 /** The top of a tab. Children go on the right. */
 export const TabHeader = ({title, twin, children}) => {
@@ -28,6 +30,8 @@ export const TabHeader = ({title, twin, children}) => {
 /** The top of a pushed screen. Children go on the right. */
 export const BackHeader = ({title, twin, close = false, onBack, children}) => {
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
+  const visibleTwin = fontScale > MAX_TWIN_FONT_SCALE ? null : twin;
   return (
     <Row style={styles.header}>
       <IconButton
@@ -37,7 +41,12 @@ export const BackHeader = ({title, twin, close = false, onBack, children}) => {
       />
       <View style={styles.middle}>
         {title ? (
-          <Heading variant="heading" title={title} twin={twin} lines={1} />
+          <Heading
+            variant="heading"
+            title={title}
+            twin={visibleTwin}
+            lines={1}
+          />
         ) : null}
       </View>
       {children}

@@ -115,14 +115,14 @@ test('a slow earlier reply never replaces a later one', async ({
   await device.signIn();
   let hold;
   const held = new Promise(resolve => (hold = resolve));
-  await page.route('**/dict/search?q=shui', hold);
+  await page.route('**/dict/search?q=shui&*', hold);
 
   await searchField(page).fill('shui');
   const slow = await held;
   await searchField(page).fill('huoguo');
   await expect(resultRows(page).first()).toContainText('火锅');
 
-  await Promise.all([page.waitForResponse('**/*q=shui'), slow.continue()]);
+  await Promise.all([page.waitForResponse('**/*q=shui&*'), slow.continue()]);
   await page.evaluate(() => new Promise(requestIdleCallback));
   await expect(resultRows(page).first()).toContainText('火锅');
 });

@@ -31,6 +31,7 @@ export const InviteCard = () => {
             testID="invite-code"
             variant="title"
             color="onFill"
+            maxFontSizeMultiplier={1.4}
             style={styles.code}>
             {formatInviteCode(inviteCode)}
           </Text>

@@ -8,6 +8,7 @@ import {
 } from '../../../components/index.js';
 import {useHardwareBack} from '../../../components/useHardwareBack.js';
 import {useHasPack} from '../../../services/dictionary.js';
+import {useKeyboard} from '../../../services/keyboard.js';
 import {useOnline} from '../../../services/network.js';
 import {PackStrip} from '../../pack-download/index.js';
 import {TrialChip, TrialNotice} from '../../subscription/index.js';
@@ -39,6 +40,8 @@ export const SearchScreen = () => {
   const canSearch = hasPack || isOnline;
   const [isHandwriting, setIsHandwriting] = useState(false);
   const isPadVisible = isHandwriting && canSearch;
+  const hasKeyboard = useKeyboard(state => state.height > 0);
+  const hasSpaceForNotices = !isPadVisible && !hasKeyboard;
 
   const closePad = () => setIsHandwriting(false);
   const openPad = () => {
@@ -65,8 +68,8 @@ export const SearchScreen = () => {
           onPress={isPadVisible ? closePad : openPad}
         />
       </SearchBar>
-      {search.text === '' && !isPadVisible && <TrialNotice />}
-      {!isPadVisible && <PackStrip />}
+      {search.text === '' && hasSpaceForNotices && <TrialNotice />}
+      {hasSpaceForNotices && <PackStrip />}
       <Sheet>
         <SheetContent search={search} canSearch={canSearch} />
       </Sheet>

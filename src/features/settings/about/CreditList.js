@@ -11,8 +11,15 @@ import {
 import {RowsCard} from '../../../components/RowsCard.js';
 import {showToast} from '../../../store/toast.js';
 
-const openWebsite = url =>
-  Linking.openURL(url).catch(() => showToast("Couldn't open the website"));
+const openWebsite = async (url, closeSheet) => {
+  try {
+    await Linking.openURL(url);
+  } catch {
+    // An open sheet would cover the toast.
+    closeSheet();
+    showToast("Couldn't open the website");
+  }
+};
 
 const CreditSheet = ({credit, licenceText, onClose}) => (
   <BottomSheet visible title={credit.name} onClose={onClose}>
@@ -21,7 +28,7 @@ const CreditSheet = ({credit, licenceText, onClose}) => (
     <Button
       icon="open-outline"
       title="Open website"
-      onPress={() => openWebsite(credit.url)}
+      onPress={() => openWebsite(credit.url, onClose)}
     />
     <Button kind="secondary" title="Close" onPress={onClose} />
     {licenceText && (
