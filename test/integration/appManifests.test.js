@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import {execFileSync} from 'node:child_process';
-import {existsSync, readFileSync} from 'node:fs';
+import {existsSync} from 'node:fs';
 import {createRequire} from 'node:module';
 import {test} from 'node:test';
 import {EXPO_CLI, OFFLINE_EXPO_ENV} from '../../dev/expo.js';
