@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import {findPackagedModels} from '../../dev/ocr.js';
+import {getPackagedModels} from '../../dev/ocr.js';
 import {createOcrClient} from '../../server/camera/ocr/createOcrClient.js';
 import {ScansService} from '../../server/camera/scans.service.js';
 import {createImageForm, createSolidImage} from './imageForm.js';
@@ -19,7 +19,7 @@ export const startCompleteServer = async () =>
   startTestServer({
     settings: {packDir: (await buildTestPack()).directory},
     languageModel: createScriptedModel(),
-    ocr: createOcrClient(findPackagedModels),
+    ocr: createOcrClient(getPackagedModels),
   });
 
 const expectSuccess = async request => {
