@@ -6,7 +6,7 @@ const ORIENTATION_COUNT = 4;
 export const HISTOGRAM_LENGTH = GRID_SIZE * GRID_SIZE * ORIENTATION_COUNT;
 export const POINTS_PER_STROKE = 5;
 export const VALUES_PER_STROKE = POINTS_PER_STROKE * 2;
-export const MAX_FEATURE_VALUE = 63;
+const MAX_FEATURE_VALUE = 63;
 
 // Few bins of a unit-length histogram exceed this value.
 const MAX_BIN_VALUE = 0.4;

@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {DAY_MS} from '../access/index.js';
 import {DAILY_GOAL, dailyNewGoalSchema} from './onboarding.js';
 
 export const DEFAULT_SETTINGS = {
@@ -9,7 +10,7 @@ export const DEFAULT_SETTINGS = {
   studyHskLevel: null,
 };
 
-export const MAX_CHANGE_AGE_MS = 3650 * 24 * 60 * 60 * 1000;
+export const MAX_CHANGE_AGE_MS = 3650 * DAY_MS;
 
 export const scriptSchema = z.enum(['simplified', 'traditional']);
 

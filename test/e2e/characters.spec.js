@@ -6,9 +6,7 @@ import {
 } from './support/handwriting.js';
 import {installPack} from './support/installPack.js';
 import {openEntry, resultRows, searchField} from './support/lookup.js';
-
-const clickButton = (page, name) =>
-  page.getByRole('button', {name, exact: true}).click();
+import {clickButton} from './support/review.js';
 
 const openFirstCharacter = async (page, headword) => {
   await openEntry(page, headword);
@@ -45,9 +43,7 @@ test('undoing a stroke updates the candidates', async ({page}) => {
   await expect(getCandidates(page).first()).toHaveText('大');
 });
 
-test('stroke order plays to the end, then steps back on request', async ({
-  page,
-}) => {
+test('Previous stroke steps back from the end of playback', async ({page}) => {
   await openFirstCharacter(page, '火锅');
   await expect(page.getByText('4 of 4 strokes')).toBeVisible();
 

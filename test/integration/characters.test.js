@@ -8,6 +8,7 @@ import {createRandom} from '../../dev/createRandom.js';
 import {
   distortDrawing,
   joinTwoStrokes,
+  readMedians,
   removeStroke,
   splitStroke,
 } from '../support/drawings.js';
@@ -19,11 +20,6 @@ const connection = connectSync(new Database(file, {readonly: true}));
 const dictionary = openDictionary(connection);
 after(() => connection.close());
 
-const readMedians = async character =>
-  (await dictionary.getCharacter(character)).strokes.map(
-    stroke => stroke.median,
-  );
-
 describe('getCharacter', () => {
   for (const [character, expectedCount] of Object.entries({
     一: 1,
@@ -32,12 +28,17 @@ describe('getCharacter', () => {
     愛: 13,
   })) {
     test(`returns ${expectedCount} strokes for ${character}`, async () => {
-      assert.equal((await readMedians(character)).length, expectedCount);
+      assert.equal(
+        (await readMedians(dictionary, character)).length,
+        expectedCount,
+      );
     });
   }
 
   test('orders the strokes of 三 from top to bottom', async () => {
-    const [top, middle, bottom] = (await readMedians('三')).map(([[, y]]) => y);
+    const [top, middle, bottom] = (await readMedians(dictionary, '三')).map(
+      ([[, y]]) => y,
+    );
     assert.ok(top < middle && middle < bottom);
   });
 
@@ -92,7 +93,10 @@ describe('recognizeDrawing', () => {
     test(`ranks the character in the top five with ${name}`, async () => {
       const random = createRandom(SEED);
       for (const character of '谢想猫锅愛') {
-        const drawing = distortDrawing(await readMedians(character), random);
+        const drawing = distortDrawing(
+          await readMedians(dictionary, character),
+          random,
+        );
         const candidates = await dictionary.recognizeDrawing(
           applyVariation(drawing, random),
         );
@@ -119,7 +123,7 @@ describe('recognizeDrawing', () => {
   });
 
   test('ranks the same character first at any position and scale', async () => {
-    const medians = await readMedians('我');
+    const medians = await readMedians(dictionary, '我');
     const property = fc.asyncProperty(
       fc.integer({min: -500, max: 500}),
       fc.double({min: 0.05, max: 3, noNaN: true}),

@@ -16,6 +16,11 @@ const STROKE_DISTORTION = {
 };
 const MAX_POINT_OFFSET = 10;
 
+export const readMedians = async (dictionary, character) => {
+  const {strokes} = await dictionary.getCharacter(character);
+  return strokes.map(stroke => stroke.median);
+};
+
 /** Returns a function that yields a uniform number from `-limit` to `limit`. */
 const createSampler = random => limit => (random() * 2 - 1) * limit;
 
