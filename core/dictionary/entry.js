@@ -53,8 +53,9 @@ const holdsReading = (longer, row) => {
 const containingRanks = async (store, {simplified}) => {
   const spelling = normalizeSpelling(simplified);
   const keys = [KEY.completions(KEY.spelling(spelling)), KEY.inside(spelling)];
+  const getPostings = await store.postings(keys);
   return firstRanks(
-    [keys.flatMap(await store.postings(keys)).sort(byRank)],
+    [keys.flatMap(key => getPostings(key)).sort(byRank)],
     Infinity,
   );
 };

@@ -2,32 +2,10 @@ import {COMPLETIONS_MARK, KEY, decodePostings} from '../search/indexFormat.js';
 import {normalizeSpelling} from '../search/normalize.js';
 import {firstRanks} from '../search/ranks.js';
 import {spellingsIn, toSimplified} from '../segmentation/index.js';
+import {WORD_ROWS, parseWordRows} from './wordRows.js';
 
 // Longer words of a text are looked up only as written, to limit the key count.
 const MAX_MIXED_SCRIPT_LENGTH = 4;
-
-// Each statement answers with one JSON value, which crosses from SQLite to
-// JavaScript several times faster than the same rows do.
-
-const WORD_ROWS = `json_group_array(json_array(frequencyRank, entries.id, simplified,
-  traditional, reading, pinyin, gloss, register, sensitive, hskLevel, frequency,
-  kind, taiwanReading)) AS json`;
-
-const toRow = values => ({
-  frequencyRank: values[0],
-  id: values[1],
-  simplified: values[2],
-  traditional: values[3],
-  reading: values[4],
-  pinyin: values[5],
-  gloss: values[6],
-  register: values[7],
-  sensitive: values[8],
-  hskLevel: values[9],
-  frequency: values[10],
-  kind: values[11],
-  taiwanReading: values[12],
-});
 
 const rowsWhere = column =>
   `SELECT ${WORD_ROWS} FROM json_each(?) AS wanted
@@ -57,35 +35,38 @@ const POSTINGS = `
 
 /** All that search and entries read from a pack. An empty list costs no statement. */
 export const createStore = connection => {
-  const read = async (sql, params) =>
+  const readJson = async (sql, params) =>
     JSON.parse((await connection.get(sql, params)).json);
-  const readEach = async (sql, list) =>
-    list.length > 0 ? read(sql, [JSON.stringify(list)]) : [];
+  const readRows = async (sql, params) =>
+    parseWordRows((await connection.get(sql, params)).text);
+  const readRowsByValue = async (sql, values) =>
+    values.length > 0 ? readRows(sql, [JSON.stringify(values)]) : [];
 
-  /** Reads these keys, and gives a function from key to postings. */
+  /** Reads `keys`, and returns a function from a key and an optional limit to its postings. */
   const postings = async keys => {
+    const texts =
+      keys.length > 0 ? await readJson(POSTINGS, [JSON.stringify(keys)]) : [];
     const found = new Map();
-    (await readEach(POSTINGS, keys)).forEach(
-      (text, index) => text && found.set(keys[index], text),
-    );
-    return key => decodePostings(found.get(key) ?? '');
+    texts.forEach((text, index) => found.set(keys[index], text));
+    return (key, limit) => decodePostings(found.get(key) ?? '', limit);
   };
 
   /** A map from rank to row. */
-  const rows = async ranks =>
-    new Map(
-      (await readEach(ROWS_BY_RANK, ranks)).map(values => [
-        values[0],
-        toRow(values),
-      ]),
-    );
+  const rows = async ranks => {
+    const rowsByRank = new Map();
+    for (const row of await readRowsByValue(ROWS_BY_RANK, ranks)) {
+      rowsByRank.set(row.frequencyRank, row);
+    }
+    return rowsByRank;
+  };
 
   /** A map from each spelling that is a headword to its rows, the everyday one first. */
   const spelled = async spellings => {
     const keys = spellings.map(spelling =>
       KEY.spelling(normalizeSpelling(spelling)),
     );
-    const lists = keys.map(await postings(keys));
+    const getPostings = await postings(keys);
+    const lists = keys.map(key => getPostings(key));
     const found = await rows(firstRanks(lists, Infinity));
     return new Map(
       spellings
@@ -114,14 +95,12 @@ export const createStore = connection => {
     return lookup;
   };
 
-  const readRows = async (sql, params) => (await read(sql, params)).map(toRow);
-
   return {
     postings,
     rows,
     spelled,
     createLookup,
-    rowsWithIds: async ids => (await readEach(ROWS_BY_ID, ids)).map(toRow),
+    rowsWithIds: ids => readRowsByValue(ROWS_BY_ID, ids),
     studyRows: ({afterRank, hskLevel, limit}) =>
       hskLevel
         ? readRows(rowsInOrder(`hskLevel = ? AND ${FOR_STUDY}`), [
@@ -142,6 +121,9 @@ export const createStore = connection => {
         [JSON.stringify(ranks)],
       ),
     meta: () =>
-      read('SELECT json_group_object(key, json(value)) AS json FROM meta', []),
+      readJson(
+        'SELECT json_group_object(key, json(value)) AS json FROM meta',
+        [],
+      ),
   };
 };

@@ -17,7 +17,9 @@ const spellingKeys = spelling => [
 
 /** Exact matches, headwords that start with the spelling, and those that hold it. */
 const spellingMatches = (getPostings, spelling) => {
-  const [exact, completions, inside] = spellingKeys(spelling).map(getPostings);
+  const [exact, completions, inside] = spellingKeys(spelling).map(key =>
+    getPostings(key),
+  );
   return [exact, completions.sort(byRank), inside];
 };
 
@@ -50,10 +52,16 @@ const searchMixed = async (store, typed, lookup) => {
   ];
   const getPostings = await store.postings(tiers.flat());
   const rows = await store.rows(
-    firstRanks(tiers.flat().map(getPostings), Infinity),
+    firstRanks(
+      tiers.flat().map(key => getPostings(key)),
+      Infinity,
+    ),
   );
   const matching = tier =>
-    firstRanks(tier.map(getPostings), Infinity)
+    firstRanks(
+      tier.map(key => getPostings(key)),
+      Infinity,
+    )
       .map(rank => ({rank, cost: readingCost(typed, rows.get(rank))}))
       .filter(({cost}) => cost !== null)
       .map(({rank, cost}) => ({rank, cost: cost + costOfRank(rank)}))
@@ -115,7 +123,12 @@ export const searchHanzi = async (store, text) => {
     completions,
     inside,
   ]);
-  const homophones = (await firstRows(store, sounds.map(getPostings)))
+  const homophones = (
+    await firstRows(
+      store,
+      sounds.map(key => getPostings(key)),
+    )
+  )
     .filter(row => !row.sensitive && differsByOneCharacter(simplified, row))
     .slice(0, MOST_HOMOPHONES);
   if (headwords.length > 0) {

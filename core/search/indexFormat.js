@@ -23,6 +23,8 @@ export const KEY = {
   meaning: (letters, isVerb) => `m${letters}${isVerb ? ' v' : ''}`,
   /** Senses with this word anywhere. */
   mention: word => `w${word}`,
+  /** Words that follow the entry with this rank in the example sentences. */
+  successors: rank => `n${rank}`,
   completions: key => key + COMPLETIONS_MARK,
 };
 
@@ -42,13 +44,19 @@ export const encodePosting = (rank, cost) =>
     ZERO + (rank % BASE),
   );
 
-export const decodePostings = text => {
-  const digit = at => text.charCodeAt(at) - ZERO;
+const decodeDigit = (text, offset) => text.charCodeAt(offset) - ZERO;
+
+/** Returns the first `limit` postings of `text`. */
+export const decodePostings = (text, limit = Infinity) => {
+  const end = Math.min(text.length, limit * POSTING_LENGTH);
   const postings = [];
-  for (let at = 0; at < text.length; at += POSTING_LENGTH) {
+  for (let offset = 0; offset < end; offset += POSTING_LENGTH) {
     postings.push({
-      rank: (digit(at + 1) * BASE + digit(at + 2)) * BASE + digit(at + 3),
-      cost: digit(at),
+      rank:
+        decodeDigit(text, offset + 1) * BASE * BASE +
+        decodeDigit(text, offset + 2) * BASE +
+        decodeDigit(text, offset + 3),
+      cost: decodeDigit(text, offset),
     });
   }
   return postings;
@@ -56,6 +64,17 @@ export const decodePostings = text => {
 
 /** The scale of all costs: ten more for a word that is ten times rarer. */
 export const costOfRank = rank => 10 * Math.log10(rank + 30);
+
+/** The rank of the start or end of a clause in successor lists. */
+export const BOUNDARY_RANK = 0;
+const BOUNDARY_COST = 14;
+const UNIGRAM_COST_OFFSET = 13;
+
+/** Returns -10 * log10 of the probability of a word that no successor list predicts, by Zipf's law. */
+export const computeUnigramCost = rank =>
+  rank === BOUNDARY_RANK
+    ? BOUNDARY_COST
+    : costOfRank(rank) + UNIGRAM_COST_OFFSET;
 
 export const byCost = (a, b) => a.cost - b.cost;
 export const byRank = (a, b) => a.rank - b.rank;

@@ -1,7 +1,7 @@
 import {planEnglish} from './english/plan.js';
 import {KEY, MAX_RESULTS, byCost, costOfRank} from './indexFormat.js';
 import {normalizeSpelling} from './normalize.js';
-import {firstRanks} from './ranks.js';
+import {firstRanks, firstRows} from './ranks.js';
 import {MISMATCH_COST, otherReadingCost, readingCost} from './readingMatch.js';
 import {parseTypedPinyin} from './typedPinyin.js';
 
@@ -14,17 +14,21 @@ const RARE_PINYIN_COST = 22;
 // An interpretation of the query that costs this much more gets only the fifth row.
 const WEAK_INTERPRETATION_MARGIN = 25;
 const MAX_STRONG_ENGLISH_COST = 50;
+// A strong English match is rarely the start of pinyin: "sit" is not 斯坦 being typed.
+const UNLIKELY_COMPLETION_COST = 25;
 
 const rankByFrequency = (postings, costOffset) =>
   postings
     .map(({rank}) => ({rank, cost: costOfRank(rank) + costOffset}))
     .sort(byCost);
 
-const rankPinyinMatches = postings =>
-  rankByFrequency(postings, PINYIN_COST_OFFSET).map(({rank, cost}) => ({
-    rank,
-    cost: rank >= MIN_RARE_RANK ? cost + RARE_PINYIN_COST : cost,
-  }));
+const rankPinyinMatches = (postings, extraCost = 0) =>
+  rankByFrequency(postings, PINYIN_COST_OFFSET + extraCost).map(
+    ({rank, cost}) => ({
+      rank,
+      cost: rank >= MIN_RARE_RANK ? cost + RARE_PINYIN_COST : cost,
+    }),
+  );
 
 /** Orders exact matches into lists, so that the first five rows hold the best of both. */
 const interleaveMatches = (pinyin, english, typed) => {
@@ -34,7 +38,7 @@ const interleaveMatches = (pinyin, english, typed) => {
   if (pinyin[0].cost >= MISMATCH_COST) {
     return typed.hasTones && english[0].cost > MAX_STRONG_ENGLISH_COST
       ? [pinyin, english]
-      : [english.slice(0, 4), pinyin, english];
+      : [english.slice(0, 5), pinyin, english];
   }
   if (typed.hasTones) {
     return [pinyin, english];
@@ -62,14 +66,13 @@ const rankWrittenMatches = (query, english, getPostings) => {
   );
   return {
     exact: [...english.exact, ...headwords].sort(byCost),
-    partial: [...english.partial, ...completions],
+    partial: english.partial.concat(completions),
   };
 };
 
-/** Adds the cost of the typed tones and syllable breaks to each posting that has a row. */
+/** Adds the cost of the typed tones and syllable breaks to each of `postings`. */
 const addReadingCosts = (postings, typed, rowsByRank) =>
   postings
-    .filter(({rank}) => rowsByRank.has(rank))
     .map(({rank, cost}) => {
       const row = rowsByRank.get(rank);
       return {
@@ -79,7 +82,43 @@ const addReadingCosts = (postings, typed, rowsByRank) =>
     })
     .sort(byCost);
 
-/** Searches a normalized `query` without hanzi as pinyin, as English and as a headword. */
+/** Returns the `exact` and `partial` matches of both interpretations as lists in result order. */
+const orderMatches = (pinyin, written, typed) => [
+  ...interleaveMatches(pinyin.exact, written.exact, typed),
+  pinyin.partial.concat(written.partial).sort(byCost),
+];
+
+/** Reads the rows of the best matches, and reorders them by how well their readings fit `typed`. */
+const readByReadingCost = async (store, {pinyin, written, typed}) => {
+  const ranks = new Set(firstRanks(orderMatches(pinyin, written, typed)));
+  // A typed tone or break can move any exact match to the top.
+  if (!typed.isBare) {
+    pinyin.exact.concat(written.exact).forEach(({rank}) => ranks.add(rank));
+  }
+  const rowsByRank = await store.rows([...ranks]);
+  const hasRow = ({rank}) => rowsByRank.has(rank);
+  const lists = orderMatches(
+    {
+      exact: addReadingCosts(pinyin.exact.filter(hasRow), typed, rowsByRank),
+      partial: addReadingCosts(
+        pinyin.partial.filter(hasRow),
+        typed,
+        rowsByRank,
+      ),
+    },
+    {
+      exact: written.exact.filter(hasRow),
+      partial: written.partial.filter(hasRow),
+    },
+    typed,
+  );
+  return firstRanks(lists).map(rank => rowsByRank.get(rank));
+};
+
+/**
+ * Searches a normalized `query` without hanzi as pinyin, as English and as a headword.
+ * Returns `{rows, hasPinyinMatch, hasExactEnglish}`.
+ */
 export const searchLatin = async (store, query) => {
   const typed = parseTypedPinyin(query);
   const englishPlan = planEnglish(query);
@@ -99,27 +138,20 @@ export const searchLatin = async (store, query) => {
     englishPlan.rankMatches(getPostings),
     getPostings,
   );
-  const mergeRanks = (exact, completions) =>
-    firstRanks([
-      ...interleaveMatches(exact, written.exact, typed),
-      [...completions, ...written.partial].sort(byCost),
-    ]);
-
   const exact = rankPinyinMatches(getPostings(pinyinKey));
+  const isOnlyEnglish =
+    exact.length === 0 && written.exact[0]?.cost <= MAX_STRONG_ENGLISH_COST;
   const completions =
     exact.length < MAX_RESULTS
-      ? rankPinyinMatches(getPostings(KEY.completions(pinyinKey)))
+      ? rankPinyinMatches(
+          getPostings(KEY.completions(pinyinKey)),
+          isOnlyEnglish ? UNLIKELY_COMPLETION_COST : 0,
+        )
       : [];
-
-  // A typed tone or break can move any pinyin candidate to the top, so all their rows are read.
-  const rowsByRank = await store.rows(
-    typed && !typed.isBare
-      ? [...firstRanks([exact, completions], Infinity), ...mergeRanks([], [])]
-      : mergeRanks(exact, completions),
-  );
-  const ranks = mergeRanks(
-    addReadingCosts(exact, typed, rowsByRank),
-    addReadingCosts(completions, typed, rowsByRank),
-  );
-  return ranks.map(rank => rowsByRank.get(rank)).filter(Boolean);
+  const hasPinyinMatch = exact.length + completions.length > 0;
+  const pinyin = {exact, partial: completions};
+  const rows = hasPinyinMatch
+    ? await readByReadingCost(store, {pinyin, written, typed})
+    : await firstRows(store, orderMatches(pinyin, written, typed));
+  return {rows, hasPinyinMatch, hasExactEnglish: written.exact.length > 0};
 };

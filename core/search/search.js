@@ -1,21 +1,54 @@
 import {hasHanzi} from '../segmentation/index.js';
 import {checkQueryLength} from '../validation/search.js';
 import {searchHanzi} from './hanziSearch.js';
+import {computeUnigramCost} from './indexFormat.js';
 import {searchLatin} from './latinSearch.js';
 import {cleanQuery} from './normalize.js';
-import {isPinyin} from './pinyinPhrase.js';
+import {toChineseNumeral} from './numbers.js';
+import {searchNumber} from './numberSearch.js';
+import {splitPinyinSentence} from './pinyinSentence.js';
+import {dedupeRows} from './ranks.js';
 import {findSuggestions} from './suggestions.js';
+import {isPinyin} from './syllableOffsets.js';
 import {parseTypedPinyin} from './typedPinyin.js';
 
 const ERHUA_ENDINGS = [/r[1-5]?$/, /e\u0301?r[1-5]?$/];
 
 /** Speakers add erhua to words that are listed without it: "dianyingr" finds 电影. */
-const searchWithoutErhua = async (store, query) => {
+const searchWithOptionalErhua = async (store, query) => {
+  const matches = await searchLatin(store, query);
+  if (matches.rows.length > 0) {
+    return matches;
+  }
   const decomposed = query.normalize('NFD');
   const stem = ERHUA_ENDINGS.filter(ending => ending.test(decomposed))
     .map(ending => decomposed.replace(ending, ''))
     .find(text => isPinyin(parseTypedPinyin(text)?.letters ?? ''));
-  return stem ? searchLatin(store, stem) : [];
+  return stem ? searchLatin(store, stem) : matches;
+};
+
+/** Returns the result for `query` as a pinyin sentence, or null if its word `matches` are better. */
+const searchPinyinSentence = async (store, query, matches) => {
+  const {rows, hasExactEnglish, hasPinyinMatch} = matches;
+  // Spaced pinyin that matches only a name or a rare entry may be a sentence: "wo de" is not 沃德.
+  const isWeakMatch = rows[0]?.kind !== 'word' && query.includes(' ');
+  if (hasExactEnglish || (hasPinyinMatch && !isWeakMatch)) {
+    return null;
+  }
+  const maxCost = hasPinyinMatch
+    ? computeUnigramCost(rows[0].frequencyRank)
+    : Infinity;
+  const segments = await splitPinyinSentence(store, query, maxCost);
+  if (!segments) {
+    return null;
+  }
+  const words = segments.map(({entry}) => entry).filter(Boolean);
+  if (!hasPinyinMatch) {
+    return {rows: dedupeRows(words), segments};
+  }
+  const spelling = words.map(word => word.simplified).join('');
+  const firstRow = rows.find(row => row.simplified === spelling) ?? rows[0];
+  return {rows: dedupeRows([firstRow, ...words, ...rows]), segments};
 };
 
 /**
@@ -31,9 +64,15 @@ export const searchEntries = async (store, text) => {
   if (hasHanzi(query)) {
     return searchHanzi(store, text);
   }
-  let rows = await searchLatin(store, query);
-  if (rows.length === 0) {
-    rows = await searchWithoutErhua(store, query);
+  const matches = await searchWithOptionalErhua(store, query);
+  const {rows} = matches;
+  const numeral = toChineseNumeral(query);
+  if (numeral) {
+    return searchNumber(store, {query, numeral, matches});
+  }
+  const sentence = await searchPinyinSentence(store, query, matches);
+  if (sentence) {
+    return sentence;
   }
   return rows.length > 0
     ? {rows}

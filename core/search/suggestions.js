@@ -1,8 +1,8 @@
+import {findBestPosting, listMeaningLookups} from './english/lookups.js';
 import {isContentWord, parsePhrase, tokenizeEnglish} from './english/phrase.js';
-import {planEnglish} from './english/plan.js';
 import {KEY, byCost, costOfRank} from './indexFormat.js';
-import {isPinyin, splitPinyinPhrase} from './pinyinPhrase.js';
-import {dedupeRows, firstRows} from './ranks.js';
+import {firstRows} from './ranks.js';
+import {isPinyin} from './syllableOffsets.js';
 import {parseTypedPinyin} from './typedPinyin.js';
 
 // A plan is `{keys, selectPostings(getPostings)}`, so that one statement reads the keys of all plans.
@@ -31,6 +31,9 @@ const listEdits = letters => {
   return [...edits];
 };
 
+export const listPinyinTypoKeys = letters =>
+  listEdits(letters).filter(isPinyin).map(KEY.pinyin);
+
 const addFrequencyCost = ({rank}) => ({rank, cost: costOfRank(rank)});
 
 const planTypos = (englishLetters, pinyinLetters) => {
@@ -38,7 +41,7 @@ const planTypos = (englishLetters, pinyinLetters) => {
     KEY.meaning(edit, false),
     KEY.meaning(edit, true),
   ]);
-  const pinyinKeys = listEdits(pinyinLetters).filter(isPinyin).map(KEY.pinyin);
+  const pinyinKeys = listPinyinTypoKeys(pinyinLetters);
   return {
     keys: [...meaningKeys, ...pinyinKeys],
     selectPostings: getPostings => {
@@ -53,14 +56,16 @@ const planTypos = (englishLetters, pinyinLetters) => {
 
 /** Plans the best match of each content word of an English phrase. */
 const planEnglishWords = words => {
-  const plans = words
+  const lookupsByWord = words
     .filter(isContentWord)
     .slice(0, MAX_SUGGESTIONS)
-    .map(planEnglish);
+    .map(word => listMeaningLookups([word]));
   return {
-    keys: plans.flatMap(plan => plan.keys),
+    keys: lookupsByWord.flat().map(({key}) => key),
     selectPostings: getPostings =>
-      plans.flatMap(plan => plan.rankMatches(getPostings).exact.slice(0, 1)),
+      lookupsByWord.flatMap(
+        lookups => findBestPosting(lookups, getPostings) ?? [],
+      ),
   };
 };
 
@@ -88,8 +93,8 @@ const planPrefixes = letters => {
     selectPostings: getPostings => {
       for (const {pinyinKeys, meaningKeys} of prefixes) {
         const postings = [
-          ...pinyinKeys.flatMap(getPostings).map(addFrequencyCost),
-          ...meaningKeys.flatMap(getPostings),
+          ...pinyinKeys.flatMap(key => getPostings(key)).map(addFrequencyCost),
+          ...meaningKeys.flatMap(key => getPostings(key)),
         ];
         if (postings.length > 0) {
           return postings.sort(byCost);
@@ -107,20 +112,16 @@ const planPrefixes = letters => {
 export const findSuggestions = async (store, query) => {
   const {words} = parsePhrase(tokenizeEnglish(query));
   const typed = parseTypedPinyin(query);
-  const isPinyinPhrase = typed !== null && isPinyin(typed.letters);
   const plans = [
     planTypos(words.join(''), typed?.letters ?? ''),
-    planEnglishWords(isPinyinPhrase ? [] : words),
+    planEnglishWords(words),
     planPrefixes(words.join('')),
   ];
   const getPostings = await store.postings(plans.flatMap(plan => plan.keys));
-  const [typos, ...others] = plans.map(plan =>
-    plan.selectPostings(getPostings),
+  const rows = await firstRows(
+    store,
+    plans.map(plan => plan.selectPostings(getPostings)),
+    2 * MAX_SUGGESTIONS,
   );
-  const rows = dedupeRows([
-    ...(await firstRows(store, [typos], MAX_SUGGESTIONS)),
-    ...(isPinyinPhrase ? await splitPinyinPhrase(store, typed) : []),
-    ...(await firstRows(store, others, MAX_SUGGESTIONS)),
-  ]);
   return rows.filter(row => !row.sensitive).slice(0, MAX_SUGGESTIONS);
 };

@@ -2,6 +2,7 @@ import {bestOf, bySimplified, unique} from '../collections.js';
 import {rejectLines} from '../readers/content.js';
 import {createEntry} from './createEntry.js';
 import {LABEL_OF_REGISTER} from './labels.js';
+import {markAsPhrase} from './phrases.js';
 import {MIN_EVERYDAY_FREQUENCY} from './summarizeSenses.js';
 import {validateSyllables} from './syllables.js';
 
@@ -123,6 +124,11 @@ export const withOwnContent = (
   content.words.forEach(row =>
     addGlossary(findOrCreate(row), row.english, false),
   );
+  for (const row of content.phrases) {
+    const entry = findOrCreate(row);
+    addGlossary(entry, row.english, false);
+    markAsPhrase(entry, row);
+  }
   assignToEntries(content.glosses, {isTaught: true});
   for (const row of content.warnings) {
     for (const sense of requireEntries(row).flatMap(entry => entry.senses)) {
@@ -144,6 +150,8 @@ export const withOwnContent = (
 export const applyGlosses = (rankedEntries, rows) => {
   const spellings = bySimplified(rankedEntries);
   for (const row of rows) {
-    entriesReadAs(row, spellings)[0].gloss = row.gloss;
+    const [entry] = entriesReadAs(row, spellings);
+    entry.gloss = row.gloss;
+    entry.hasOwnGloss = true;
   }
 };

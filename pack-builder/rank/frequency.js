@@ -45,6 +45,9 @@ const isCurrentSlang = ({source, senses}) =>
 
 /** Returns the frequency of the spelling whose everyday entry is `entry`. */
 export const getFrequency = (entry, sources) => {
+  if (entry.isOwnPhrase && entry.source === 'cidou') {
+    return 0;
+  }
   const listed = getListedFrequency(entry, sources);
   const isStudied = entry.isTaught || sources.hskLevels.has(entry.simplified);
   return Math.max(

@@ -31,6 +31,7 @@ const KINDS = {
     ...sentence,
   },
   words: {...headword, english: text},
+  phrases: {words: text, traditional: text, pinyin, english: text},
   dishes: {...headword, english: text},
   signs: {...headword, english: text},
   glosses: {word: text, pinyin, gloss: text},
@@ -88,7 +89,8 @@ const readKind = (directory, kind, errors) => {
     const fields = Object.fromEntries(
       columns.map((name, index) => [name, cells[index]]),
     );
-    const row = {simplified: fields.word, ...fields, location};
+    const simplified = fields.word ?? fields.words?.replaceAll(' ', '');
+    const row = {simplified, ...fields, location};
     const message =
       cells.length === columns.length
         ? (validateRow(row, schema) ?? checkDuplicate(row))

@@ -9,6 +9,10 @@ const VARIANT_COST = 1;
 const MAX_SUBSTRING_LENGTH = 4;
 const NOTED_READING = /\bpr\. ([\p{Script=Latin}']+)/gu;
 
+/** Hong Kong and older books write 什麼 as 甚麼 in every word that contains it. */
+const listOlderSpellings = spelling =>
+  /什[么麼]/.test(spelling) ? [spelling.replaceAll('什', '甚')] : [];
+
 export const buildSpellingLists = entries => {
   const lists = new Map();
   for (const {simplified, traditional, variants, frequencyRank} of entries) {
@@ -21,7 +25,12 @@ export const buildSpellingLists = entries => {
     new Set([simplified, traditional]).forEach(spelling =>
       addSpelling(spelling, 0),
     );
-    variants.forEach(spelling => addSpelling(spelling, VARIANT_COST));
+    const olderSpellings = [simplified, traditional].flatMap(
+      listOlderSpellings,
+    );
+    for (const spelling of [...variants, ...olderSpellings]) {
+      addSpelling(spelling, VARIANT_COST);
+    }
   }
   return lists;
 };

@@ -1,11 +1,18 @@
 import {costOfRank} from '../../core/search/indexFormat.js';
+import {hasHanzi} from '../../core/segmentation/index.js';
 
 // On the scale of `costOfRank`, where 10 equals a tenfold frequency rank.
 export const COSTS = {
   base: 2,
   perHskLevel: 1.2,
-  outsideHsk: 11,
+  taughtOutsideHsk: 7,
+  outsideHsk: 12,
   singleCharacter: 3,
+  unusedCharacter: 9,
+  withoutHanzi: 10,
+  inOwnGloss: -5,
+  outsideGloss: 4,
+  outsideOwnGloss: 8,
   perMissingCharacter: 8,
   laterSense: 5,
   laterClause: 2,
@@ -17,6 +24,7 @@ export const COSTS = {
   unlisted: 14,
   alias: 9,
   singular: 6,
+  title: 10,
   personalName: 25,
   perOtherWord: 3,
   onlyInNote: 35,
@@ -31,27 +39,56 @@ const DERIVATION_COSTS = {
 };
 // The most frequent words owe their rank to having many senses, so their lead is flattened.
 const RANK_OFFSET = 250;
+// Frequency lists count words only, so our phrases get the cost of a common word.
+const MAX_OWN_PHRASE_COST = 26;
 const MAX_OTHER_WORDS = 8;
 // Added to the sentence count of a phrase, so that a small sample has little weight.
 const SMOOTHING_COUNT = 2;
+// Our examples are written for their word, so one co-occurrence says little about what translators choose.
+const COUNT_DISCOUNT = 0.7;
 // A main sense appears in at least this share of the translations of its word.
 const MAIN_SENSE_SHARE = 0.05;
+// Queries are lowercased, so a title such as "Miss" competes with the common word.
+const TITLE = /\b(Miss|Master|Count|Lord|Major)$/;
 const PERSONAL_NAME = /\((\w+ )?(sur)?name\)/;
 
 const UNUSUAL_LABEL =
   /literary|archaic|^old|dated|historical|dialect|bound|Taiwan|Cantonese|Hong Kong|slang|rare/i;
 
-export const computeEntryCost = ({frequencyRank, hskLevel, kind, simplified}) =>
-  COSTS.base +
-  costOfRank(frequencyRank + RANK_OFFSET) +
-  (hskLevel ? hskLevel * COSTS.perHskLevel : COSTS.outsideHsk) +
-  KIND_COSTS[kind] +
-  (simplified.length === 1 ? COSTS.singleCharacter : 0);
+const computeLevelCost = ({hskLevel, isTaught}) => {
+  if (hskLevel) {
+    return hskLevel * COSTS.perHskLevel;
+  }
+  return isTaught ? COSTS.taughtOutsideHsk : COSTS.outsideHsk;
+};
+
+/** `sentenceCount` is the number of sentences that use `entry` as a word. */
+export const computeEntryCost = (entry, sentenceCount) => {
+  const {frequencyRank, kind, simplified, isOwnPhrase} = entry;
+  const isCharacter = [...simplified].length === 1;
+  // A character that no sentence uses alone is a bound form (末, 臂) or obsolete (虺).
+  const isUnusedCharacter =
+    isCharacter && sentenceCount === 0 && !entry.isTaught;
+  const cost =
+    COSTS.base +
+    costOfRank(frequencyRank + RANK_OFFSET) +
+    computeLevelCost(entry) +
+    KIND_COSTS[kind] +
+    (isCharacter ? COSTS.singleCharacter : 0) +
+    (isUnusedCharacter ? COSTS.unusedCharacter : 0) +
+    (hasHanzi(simplified) ? 0 : COSTS.withoutHanzi);
+  return isOwnPhrase ? Math.min(cost, MAX_OWN_PHRASE_COST) : cost;
+};
 
 /** An English phrase rarely has more words than its translation has characters ("too much" is not 太). */
-export const computeLengthCost = ({simplified}, {phrase, isVerb}) => {
+export const computeLengthCost = (
+  {simplified, isOwnPhrase},
+  {phrase, isVerb},
+) => {
   const missingCount = phrase.split(' ').length - simplified.length;
-  return isVerb ? 0 : COSTS.perMissingCharacter * Math.max(0, missingCount);
+  return isVerb || isOwnPhrase
+    ? 0
+    : COSTS.perMissingCharacter * Math.max(0, missingCount);
 };
 
 const computeLabelCost = labels => {
@@ -71,6 +108,7 @@ export const computeMeaningCost = ({
   COSTS.laterClause * Math.log2(1 + clauseIndex) +
   DERIVATION_COSTS[derivation] +
   computeLabelCost(sense.labels) +
+  (TITLE.test(sense.text) ? COSTS.title : 0) +
   (PERSONAL_NAME.test(sense.text) ? COSTS.personalName : 0) +
   (sense.sensitive ? COSTS.sensitive : 0);
 
@@ -97,7 +135,9 @@ export const computeEvidenceCost = ({
     0,
     withBoth - (withEntry * withPhrase) / total,
   );
-  const translationShare = countAboveChance / (withPhrase + SMOOTHING_COUNT);
+  const translationShare =
+    Math.max(0, countAboveChance - COUNT_DISCOUNT) /
+    (withPhrase + SMOOTHING_COUNT);
   const shortfall = (withEntry * MAIN_SENSE_SHARE + 1) / (countAboveChance + 1);
   const unattestedCost = Math.min(
     COSTS.maxUnattested,

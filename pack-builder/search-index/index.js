@@ -10,6 +10,7 @@ import {
   encodePostingList,
   toSortedRows,
 } from './postingLists.js';
+import {buildSuccessorLists} from './successorKeys.js';
 
 const HSK_INDEX =
   'CREATE INDEX entries_by_hsk_level ON entries (hskLevel) WHERE hskLevel IS NOT NULL';
@@ -33,6 +34,7 @@ export const writeSearchIndex = (
   const rowGroups = [
     toSortedRows(buildInsideLists(entries, spellings)),
     addCompletionRows(toSortedRows(meanings)),
+    toSortedRows(buildSuccessorLists(sentences)),
     addCompletionRows(toSortedRows(buildPinyinLists(entries))),
     addCompletionRows(toSortedRows(spellings)),
     toSortedRows(mentions),

@@ -15,7 +15,19 @@ const CROSS_REFERENCE =
   /^\W*(surname [A-Z]|(\w+ )?(variant of|pr\.)|also written|(see|see also|used in|abbr\. for|abbr\. of) \p{Script=Han})/u;
 // "listen to" also means "listen". Particles are not listed: "give up" does not mean "give".
 const PREPOSITIONS = new Set('to of with about at for from that'.split(' '));
-const PLACE_KINDS = new Set(['municipality', 'province', 'city']);
+const NAME_KINDS = new Set([
+  'municipality',
+  'province',
+  'city',
+  'language',
+  'person',
+  'people',
+]);
+// Chinese has no everyday word for "brother" or "cousin" in general.
+const QUALIFIED_RELATIVE =
+  /^((older|elder|younger|maternal|paternal|male|female) )+(brother|sister|cousin|uncle|aunt|grand\w+)$/;
+// "to have a fever" is the translation of "fever".
+const HAVING = /^to have an? \w+$/;
 
 const isListItem = text =>
   text.trim().split(' ').length <= 3 && !/[A-Z]|\b(etc|or|and)\b/.test(text);
@@ -41,9 +53,12 @@ const classifyClause = clause => {
 /** Returns the shorter phrase that `words` imply, or an empty array. */
 const getImpliedWords = (clause, {words, isVerb}) => {
   const lastWord = words.at(-1);
-  const isPlaceName = PLACE_KINDS.has(lastWord) && /^[A-Z]/.test(clause);
-  if (PREPOSITIONS.has(lastWord) || isPlaceName) {
+  const isClassifiedName = NAME_KINDS.has(lastWord) && /^[A-Z]/.test(clause);
+  if (PREPOSITIONS.has(lastWord) || isClassifiedName) {
     return words.slice(0, -1);
+  }
+  if (QUALIFIED_RELATIVE.test(words.join(' '))) {
+    return [lastWord];
   }
   // "to get on or into" implies "to get on".
   return isVerb && words.at(-2) === 'or' ? words.slice(0, -2) : [];
@@ -81,6 +96,13 @@ const extractSenseMeanings = (sense, senseIndex) => {
       'implied',
       clauseIndex,
     );
+    if (HAVING.test(clause)) {
+      addMeaning(
+        {words: words.slice(1), isVerb: false},
+        'implied',
+        clauseIndex,
+      );
+    }
   });
 
   // A short note may be part of the phrase: "(cooked) rice", "to brush (teeth)".
@@ -107,6 +129,9 @@ const splitGloss = ({gloss, senses}) =>
     return {labels: [], ...source, text};
   });
 
+export const extractGlossMeanings = entry =>
+  splitGloss(entry).flatMap(extractSenseMeanings);
+
 /**
  * Returns each English phrase in the senses, gloss and menu glossary of `entry`.
  * `derivation` is 'stated', 'narrowed', 'affix', 'implied' or 'noted'.
@@ -115,7 +140,7 @@ export const extractMeanings = entry => {
   const {senses, gloss, glossary, frequency} = entry;
   const meanings = senses.flatMap(extractSenseMeanings);
   if (frequency > 0 && !senses[0].text.startsWith(gloss)) {
-    meanings.push(...splitGloss(entry).flatMap(extractSenseMeanings));
+    meanings.push(...extractGlossMeanings(entry));
   }
   if (glossary) {
     meanings.push(...extractSenseMeanings({text: glossary, labels: []}, 1));

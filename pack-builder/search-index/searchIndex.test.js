@@ -56,6 +56,9 @@ const INDEXED_PHRASES = [
   ["to brush one's teeth", KEY.meaning('brushteeth', true)],
   ['to listen to', KEY.meaning('listen', true)],
   ['to get on or into (a bus)', KEY.meaning('geton', true)],
+  ['Japanese language', KEY.meaning('japanese')],
+  ['older brother', KEY.meaning('brother')],
+  ['to have a fever', KEY.meaning('fever')],
   ['big, large', KEY.meaning('large')],
   ['(cooked) rice', KEY.meaning('cookedrice')],
   ['United Kingdom (UK)', KEY.meaning('uk')],
@@ -79,12 +82,40 @@ test('a single letter is not indexed as a meaning', () => {
   assert.deepEqual(findHeadwords(KEY.meaning('s'), {的: "of; 's"}), []);
 });
 
+test('a romanized name is not indexed as a meaning', () => {
+  assert.deepEqual(
+    findHeadwords(KEY.meaning('shi'), {浉: 'Shi, a river in Henan'}),
+    [],
+  );
+});
+
 test('a first sense precedes a later sense', () => {
   const definitions = {话: 'speech/language', 言: 'language'};
   assert.deepEqual(findHeadwords(KEY.meaning('language'), definitions), [
     '言',
     '话',
   ]);
+});
+
+const DEMOTED_HEADWORDS = [
+  ['a character that no sentence uses', '虺'],
+  ['a headword without hanzi', '530'],
+];
+
+for (const [description, headword] of DEMOTED_HEADWORDS) {
+  test(`${description} follows a less frequent word`, () => {
+    const definitions = {[headword]: 'sick', 生病: 'ill; sick'};
+    const [first] = findHeadwords(KEY.meaning('sick'), definitions);
+    assert.equal(first, '生病');
+  });
+}
+
+test('a title follows the common word with its spelling', () => {
+  const [first] = findHeadwords(KEY.meaning('master'), {
+    少爷: 'Master',
+    大师: 'master',
+  });
+  assert.equal(first, '大师');
 });
 
 test('the word that translators choose precedes a more frequent word', () => {

@@ -126,6 +126,7 @@ const groupOccurrences = (
 /**
  * Learns from `sentences` (`{en, ranks}`) which words translators choose. Returns
  * a function from the rank of an entry to its evidence:
+ * - `sentenceCount`: the number of sentences that use the entry;
  * - `countSentences(phrase)`: the sentence counts `{withEntry, withPhrase, withBoth, total}`;
  * - `unlistedPhrases`: phrases that the entry translates although its senses lack
  *   them (回家 is also "go home").
@@ -171,6 +172,7 @@ export const learnTranslations = (
       [...unalignedCounts].filter(isTranslation),
     );
     return {
+      sentenceCount: occurrences.length,
       countSentences,
       unlistedPhrases: translations.map(([phrase]) => phrase),
     };

@@ -13,6 +13,7 @@ export const CONTENT_HEADERS = {
   glosses: 'word|pinyin|gloss',
   readings: 'word|traditional|pinyin',
   dishes: 'simplified|traditional|pinyin|english',
+  phrases: 'words|traditional|pinyin|english',
   signs: 'simplified|traditional|pinyin|english',
   slang:
     'simplified|traditional|pinyin|register|sensitive|topic|meaning|chinese|english',

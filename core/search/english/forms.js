@@ -5,6 +5,7 @@ import {
   IRREGULAR_VERBS,
 } from './irregular.js';
 import {getSynonyms} from './synonyms.js';
+import {GRADABLE_WORDS, PLURAL_ONLY_NOUNS} from './wordClasses.js';
 
 const NOT_INFLECTED =
   /^(news|always|perhaps|series|species|yes|his|its|goods|clothes|[nsfwd]eed)$|(ss|[^n]us|is)$/;
@@ -46,10 +47,6 @@ const ADVERB_RULES = [
   [/(...)ily$/, '$1y'],
 ];
 
-// Only adjectives of one syllable, or two that end in y, le, ow or er, take -er and -est.
-const isShortWord = word =>
-  /^[^aeiou]*[aeiouy]+[^aeiou]*(e|y|ow|er)?$/.test(word);
-
 const applyRules = (rules, word) =>
   rules
     .filter(([pattern]) => pattern.test(word))
@@ -58,25 +55,28 @@ const applyRules = (rules, word) =>
 const toForms = (inflection, words) =>
   words.filter(Boolean).map(word => ({word, inflection}));
 
-/** Returns the lemmas of which `word` may be a 'plural', 'verb', 'degree' or 'adverb' form. */
+const listVerbStems = word =>
+  IRREGULAR_VERBS.has(word)
+    ? [IRREGULAR_VERBS.get(word)]
+    : stemsBefore(/(ed|ing)$/, word);
+
+const listDegreeStems = word =>
+  IRREGULAR_DEGREES.has(word)
+    ? [IRREGULAR_DEGREES.get(word)]
+    : stemsBefore(/(er|est)$/, word).filter(stem => GRADABLE_WORDS.has(stem));
+
+/** Returns the lemmas of which `word` may be a 'plural', 'pluralOnly', 'verb', 'degree' or 'adverb' form. */
 export const listBaseForms = word => {
   if (NOT_INFLECTED.test(word) && !IRREGULAR_VERBS.has(word)) {
     return [];
   }
-  const listStems = (irregularForms, suffix) =>
-    irregularForms.has(word)
-      ? [irregularForms.get(word)]
-      : stemsBefore(suffix, word);
   return [
-    ...toForms('plural', [
+    ...toForms(PLURAL_ONLY_NOUNS.has(word) ? 'pluralOnly' : 'plural', [
       IRREGULAR_PLURALS.get(word),
       ...applyRules(PLURAL_RULES, word),
     ]),
-    ...toForms('verb', listStems(IRREGULAR_VERBS, /(ed|ing)$/)),
-    ...toForms(
-      'degree',
-      listStems(IRREGULAR_DEGREES, /(er|est)$/).filter(isShortWord),
-    ),
+    ...toForms('verb', listVerbStems(word)),
+    ...toForms('degree', listDegreeStems(word)),
     ...toForms('adverb', applyRules(ADVERB_RULES, word)),
   ];
 };

@@ -11,12 +11,15 @@ const FUNCTION_WORDS = wordSet(
 
 // Senses and queries write these either way, so both are contracted.
 const UNCONTRACTED =
-  /\b(?:(do|does|did|is|are|was|have|has) not|can ?not|i am|you are)\b/g;
+  /\b(?:(do|does|did|is|are|was|have|has) not|can ?not|i am|you are|(?:what|where|that) is)\b/g;
 const CONTRACTIONS = {
   cannot: 'cant',
   'can not': 'cant',
   'i am': 'im',
   'you are': 'youre',
+  'what is': 'whats',
+  'where is': 'wheres',
+  'that is': 'thats',
 };
 
 const contractPhrase = (phrase, auxiliary) =>

@@ -1,100 +1,42 @@
 import {KEY, MAX_RESULTS, byCost} from '../indexFormat.js';
-import {americanWord} from './british.js';
+import {isPinyin} from '../syllableOffsets.js';
 import {listWordForms} from './forms.js';
-import {
-  LONGEST_PHRASE,
-  tokenizeEnglish,
-  isContentWord,
-  parsePhrase,
-} from './phrase.js';
+import {findBestPosting, listMeaningLookups} from './lookups.js';
+import {tokenizeEnglish, isContentWord, parsePhrase} from './phrase.js';
 
-// The cost of reaching a verb sense, or any other sense, from each form of the query.
-const FORM_COSTS = {
-  none: {verb: 2, other: 0},
-  infinitive: {verb: 0, other: 60},
-  noun: {verb: 45, other: 0},
-  synonym: {verb: 6, other: 6},
-  british: {verb: 30, other: 5},
-  plural: {verb: 18, other: 12},
-  verb: {verb: 14, other: 45},
-  degree: {verb: 60, other: 28},
-  adverb: {verb: 60, other: 28},
-  predicate: {verb: 30, other: 30},
-};
 // A derived form follows the best non-verb sense of the query as typed, when that
-// sense costs at most this much: "left" is 左边 before 离开, and "butter" is not "more but".
+// sense costs at most this much: "left" is 左边 before 离开.
 const MAX_OVERRIDING_COSTS = {
   plural: 35,
+  pluralOnly: 70,
   verb: 35,
   degree: 50,
   adverb: 50,
   predicate: 70,
 };
 const MENTION_INFLECTIONS = new Set(['none', 'plural', 'verb', 'synonym']);
-const COMPLETION_COST = 18;
+// A query with a match this cheap is a finished word, so its completions ("factory" for "fact") come last.
+const MAX_FINISHED_WORD_COST = 45;
+const COMPLETION_COSTS = {unfinished: 18, finished: 55};
+// Matches of a finished word that cost more than this compete with the partial matches.
+const MAX_ORDINARY_COST = 64;
 // The words of an unlisted phrase precede obscure senses that happen to contain them all.
-const SEPARATE_WORD_COST = 70;
+const SEPARATE_WORD_COST = 66;
 const MAX_QUERY_WORDS = 12;
-
-const ARTICLE = /^(a|an|the) /;
-const SUBJECT = /^(im|youre|its|it is|i|my) (?=\S)/;
-
-const classifyTypedForm = (typedWords, {isVerb}) => {
-  if (isVerb) {
-    return 'infinitive';
-  }
-  return ARTICLE.test(typedWords.join(' ')) ? 'noun' : 'none';
-};
-
-/** Returns the `{letters, inflection}` forms under which the query may be indexed. */
-const listPhraseForms = typedWords => {
-  const phrase = parsePhrase(typedWords);
-  const {words} = phrase;
-  if (words.length > LONGEST_PHRASE) {
-    return [];
-  }
-  const typedInflection = classifyTypedForm(typedWords, phrase);
-  const forms = words.flatMap((typedWord, index) =>
-    listWordForms(typedWord).map(({word, inflection}) => ({
-      letters: [...words.slice(0, index), word, ...words.slice(index + 1)].join(
-        '',
-      ),
-      inflection: inflection === 'none' ? typedInflection : inflection,
-    })),
-  );
-  const americanWords = forms.map(({letters}) => americanWord(letters));
-  for (const letters of americanWords.filter(Boolean)) {
-    forms.push({letters, inflection: 'british'});
-  }
-  // "I'm hungry" is listed as "hungry".
-  const text = words.join(' ');
-  if (SUBJECT.test(text)) {
-    forms.push({
-      letters: text.replace(SUBJECT, '').replaceAll(' ', ''),
-      inflection: 'predicate',
-    });
-  }
-  return forms;
-};
-
-const listMeaningLookups = typedWords =>
-  listPhraseForms(typedWords).flatMap(({letters, inflection}) => {
-    const {verb, other} = FORM_COSTS[inflection];
-    return [
-      {key: KEY.meaning(letters, false), extraCost: other, inflection},
-      {key: KEY.meaning(letters, true), extraCost: verb, inflection},
-    ];
-  });
 
 const listMentionKeys = typedWord =>
   listWordForms(typedWord)
     .filter(({inflection}) => MENTION_INFLECTIONS.has(inflection))
     .map(({word}) => KEY.mention(word));
 
-const adjustCosts = (postings, {extraCost, minCost = 0}) =>
-  postings
-    .slice(0, MAX_RESULTS)
-    .map(({rank, cost}) => ({rank, cost: Math.max(minCost, cost + extraCost)}));
+// Array.concat is several times faster than flatMap on lists this long.
+const concatLists = lists => [].concat(...lists);
+
+const adjustCosts = (postings, extraCost, minCost = 0) =>
+  postings.map(({rank, cost}) => ({
+    rank,
+    cost: Math.max(minCost, cost + extraCost),
+  }));
 
 /** Returns the ranks that are in both lists, each with the higher of its two costs. */
 const intersectPair = (first, second) => {
@@ -107,21 +49,37 @@ const intersectPair = (first, second) => {
     }));
 };
 
-const intersectPostings = lists =>
-  lists.length === 0
-    ? []
-    : lists.sort((a, b) => a.length - b.length).reduce(intersectPair);
+/** Returns the postings of the senses that contain a key of each of `keyGroups`. */
+const matchMentions = (keyGroups, getPostings) => {
+  if (keyGroups.length === 0) {
+    return [];
+  }
+  const limit = keyGroups.length === 1 ? MAX_RESULTS : Infinity;
+  return keyGroups
+    .map(keys => concatLists(keys.map(key => getPostings(key, limit))))
+    .sort((a, b) => a.length - b.length)
+    .reduce(intersectPair);
+};
+
+/** Returns the postings of `lookups`, cheapest first. `typedKey` is that of the uninflected query. */
+const matchMeanings = (lookups, typedKey, getPostings) => {
+  const typedCost = getPostings(typedKey, 1)[0]?.cost ?? Infinity;
+  const lists = lookups
+    .filter(({isFallback}) => !isFallback || typedCost === Infinity)
+    .map(({key, extraCost, inflection}) => {
+      const isOverridden = typedCost <= (MAX_OVERRIDING_COSTS[inflection] ?? 0);
+      const minCost = isOverridden ? typedCost + 1 : 0;
+      return adjustCosts(getPostings(key, MAX_RESULTS), extraCost, minCost);
+    });
+  return concatLists(lists).sort(byCost);
+};
 
 /** Returns the best posting of each word of a phrase, given the lookups of each word. */
 const matchSeparateWords = (lookupsByWord, getPostings) =>
-  lookupsByWord.flatMap(lookups => {
-    const [best] = lookups
-      .flatMap(lookup =>
-        adjustCosts(getPostings(lookup.key).slice(0, 1), lookup),
-      )
-      .sort(byCost);
-    return best ? [{rank: best.rank, cost: SEPARATE_WORD_COST}] : [];
-  });
+  lookupsByWord
+    .map(lookups => findBestPosting(lookups, getPostings))
+    .filter(Boolean)
+    .map(({rank}) => ({rank, cost: SEPARATE_WORD_COST}));
 
 /**
  * Plans the search for `query` as English. Returns the index `keys` to read, and
@@ -140,32 +98,34 @@ export const planEnglish = query => {
       : [];
   const typedKey = KEY.meaning(words.join(''), false);
   const completionKeys = words.length > 0 ? [KEY.completions(typedKey)] : [];
+  // Keys omit spaces, so "ni ne" would match "nine" unless the sense had to contain each word.
+  const isSpacedPinyin = contentWords.length > 1 && typedWords.every(isPinyin);
 
   const rankMatches = getPostings => {
-    // Array.concat is several times faster than flatMap on lists this long.
-    const concatPostings = keys => [].concat(...keys.map(getPostings));
-    const typedCost = getPostings(typedKey)[0]?.cost ?? Infinity;
-    const exact = meaningLookups.flatMap(({key, extraCost, inflection}) => {
-      const isOverridden = typedCost <= (MAX_OVERRIDING_COSTS[inflection] ?? 0);
-      const minCost = isOverridden ? typedCost + 1 : 0;
-      return adjustCosts(getPostings(key), {extraCost, minCost});
-    });
-    const mentions = intersectPostings(mentionKeyGroups.map(concatPostings));
-    const completions = adjustCosts(concatPostings(completionKeys), {
-      extraCost: COMPLETION_COST,
-    });
+    const mentions = matchMentions(mentionKeyGroups, getPostings);
+    const hasTypedWords = ({rank}) =>
+      !isSpacedPinyin || mentions.some(mention => mention.rank === rank);
+    const meanings = matchMeanings(
+      meaningLookups,
+      typedKey,
+      getPostings,
+    ).filter(hasTypedWords);
+    const isFinished = meanings[0]?.cost <= MAX_FINISHED_WORD_COST;
+    const completions = adjustCosts(
+      getPostings(KEY.completions(typedKey)).filter(hasTypedWords),
+      isFinished ? COMPLETION_COSTS.finished : COMPLETION_COSTS.unfinished,
+    );
     const isUnlistedPhrase =
-      exact.length === 0 && completions.length === 0 && mentions.length > 0;
-    const separateWords = isUnlistedPhrase
-      ? matchSeparateWords(lookupsByWord, getPostings)
-      : [];
+      meanings.length === 0 && completions.length === 0 && mentions.length > 0;
+    const maxExactCost = isFinished ? MAX_ORDINARY_COST : Infinity;
     return {
-      exact: exact.sort(byCost),
-      partial: [
-        ...mentions.sort(byCost).slice(0, MAX_RESULTS),
-        ...completions,
-        ...separateWords,
-      ],
+      exact: meanings.filter(({cost}) => cost <= maxExactCost),
+      partial: concatLists([
+        meanings.filter(({cost}) => cost > maxExactCost),
+        mentions,
+        completions,
+        isUnlistedPhrase ? matchSeparateWords(lookupsByWord, getPostings) : [],
+      ]),
     };
   };
 

@@ -59,6 +59,11 @@ const FIRST_RESULTS = [
   ['an English synonym', 'bye', '再见'],
   ['a subject before the predicate', "I'm hungry", '饿'],
   ['an uncontracted phrase', 'you are welcome', '不客气'],
+  ['an everyday phrase', 'How are you?', '你好吗'],
+  ['an uncontracted question word', 'what is your name', '你叫什么名字'],
+  ['a plural-only noun', 'shorts', '短裤'],
+  ['a meaning of our gloss', 'oil', '油'],
+  ['the older spelling of 什', '為甚麼', '为什么'],
   ['uppercase', 'NI HAO', '你好'],
   ['full-width forms', 'ｎｉ３ｈａｏ３', '你好'],
   ['a curly apostrophe', 'xi’an', '西安'],
@@ -84,6 +89,8 @@ const ORDERINGS = [
   ['a prefix match precedes an inner match', '面', '面条', '里面'],
   ['a typed tone does not exclude other tones', 'mai4', '卖', '买'],
   ['a typed break does not exclude other splits', "xi'an", '西安', '先'],
+  ['a finished word precedes its completions', 'fact', '事实上', '工厂'],
+  ['a plural-only noun is no sense of its singular', 'glass', '玻璃', '眼镜'],
   ['a main sense precedes a side sense', 'language', '语言', '话'],
 ];
 
@@ -120,6 +127,10 @@ const EXCLUSIONS = [
   ['hanzi among pinyin does not match a homophone', '泥hao', '你好'],
   ['"news" is not the plural of "new"', 'news', '新'],
   ['"seed" is not the past tense of "see"', 'seed', '看'],
+  ['"beer" is not a comparative of "be"', 'beer', '是'],
+  ['"corner" is not a comparative of "corn"', 'corner', '玉米'],
+  ['"butter" is not a comparative of "but"', 'butter', '但是'],
+  ['spaced pinyin is not joined into an English word', 'ni ne', '九'],
   ['"cared" is not a form of "car"', 'cared', '汽车'],
 ];
 
