@@ -117,7 +117,7 @@ const readByReadingCost = async (store, {pinyin, written, typed}) => {
 
 /**
  * Searches a normalized `query` without hanzi as pinyin, as English and as a headword.
- * Returns `{rows, hasPinyinMatch, hasExactEnglish}`.
+ * Returns `{rows, hasPinyinMatch, hasExactPinyin, hasExactEnglish}`.
  */
 export const searchLatin = async (store, query) => {
   const typed = parseTypedPinyin(query);
@@ -153,5 +153,10 @@ export const searchLatin = async (store, query) => {
   const rows = hasPinyinMatch
     ? await readByReadingCost(store, {pinyin, written, typed})
     : await firstRows(store, orderMatches(pinyin, written, typed));
-  return {rows, hasPinyinMatch, hasExactEnglish: written.exact.length > 0};
+  return {
+    rows,
+    hasPinyinMatch,
+    hasExactPinyin: exact.length > 0,
+    hasExactEnglish: written.exact.length > 0,
+  };
 };

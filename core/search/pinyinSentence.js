@@ -1,7 +1,7 @@
 import {tokenizeEnglish} from './english/phrase.js';
 import {findBestPosting, listMeaningLookups} from './english/lookups.js';
 import {computeUnigramCost} from './indexFormat.js';
-import {listPinyinTypoKeys} from './suggestions.js';
+import {listEnglishTypoKeys, listPinyinTypoKeys} from './suggestions.js';
 import {findSyllableOffsets} from './syllableOffsets.js';
 import {parseTypedPinyin} from './typedPinyin.js';
 import {decodePinyinClauses} from './wordLattice.js';
@@ -13,6 +13,8 @@ const MEANING_COST_WEIGHT = 0.5;
 const UNKNOWN_WORD_COST_PER_LETTER = 10;
 const MAX_UNFINISHED_LETTERS = 4;
 
+// The 3 of "wo you 3 ge" would be read as a tone and vanish from the sentence.
+const SEPARATE_NUMBER = / \d/;
 const CLAUSE = /([^,.!?;。、]*)([,.!?;。、]?)/g;
 const CHINESE_PUNCTUATION = {
   ',': '，',
@@ -37,11 +39,20 @@ const canBePinyin = typed =>
   typed.letters.length - findSyllableOffsets(typed).at(-1) <=
     MAX_UNFINISHED_LETTERS;
 
+const listTypoLookups = word =>
+  listEnglishTypoKeys(word).map(key => ({
+    key,
+    extraCost: TYPO_COST / MEANING_COST_WEIGHT,
+  }));
+
 /** Returns the lower of the costs of `query` as English and as one mistyped pinyin word. */
 const computeAlternativeCost = async (store, query, typed) => {
   const typoKeys = listPinyinTypoKeys(typed.letters);
   const words = tokenizeEnglish(query);
-  const lookupsByWord = words.map(word => listMeaningLookups([word]));
+  const lookupsByWord = words.map(word => [
+    ...listMeaningLookups([word]),
+    ...(words.length === 1 ? listTypoLookups(word) : []),
+  ]);
   const getPostings = await store.postings([
     ...typoKeys,
     ...lookupsByWord.flat().map(({key}) => key),
@@ -74,7 +85,7 @@ const toSegments = (rows, punctuation) => {
  */
 export const splitPinyinSentence = async (store, query, maxCost) => {
   const typed = parseTypedPinyin(query);
-  if (!canBePinyin(typed)) {
+  if (!canBePinyin(typed) || SEPARATE_NUMBER.test(query)) {
     return null;
   }
   const clauses = splitClauses(query);

@@ -24,7 +24,11 @@ const searchWithOptionalErhua = async (store, query) => {
   const stem = ERHUA_ENDINGS.filter(ending => ending.test(decomposed))
     .map(ending => decomposed.replace(ending, ''))
     .find(text => isPinyin(parseTypedPinyin(text)?.letters ?? ''));
-  return stem ? searchLatin(store, stem) : matches;
+  if (!stem) {
+    return matches;
+  }
+  const stemMatches = await searchLatin(store, stem);
+  return stemMatches.hasExactPinyin ? stemMatches : matches;
 };
 
 /** Returns the result for `query` as a pinyin sentence, or null if its word `matches` are better. */

@@ -34,13 +34,16 @@ const listEdits = letters => {
 export const listPinyinTypoKeys = letters =>
   listEdits(letters).filter(isPinyin).map(KEY.pinyin);
 
-const addFrequencyCost = ({rank}) => ({rank, cost: costOfRank(rank)});
-
-const planTypos = (englishLetters, pinyinLetters) => {
-  const meaningKeys = listEdits(englishLetters).flatMap(edit => [
+export const listEnglishTypoKeys = letters =>
+  listEdits(letters).flatMap(edit => [
     KEY.meaning(edit, false),
     KEY.meaning(edit, true),
   ]);
+
+const addFrequencyCost = ({rank}) => ({rank, cost: costOfRank(rank)});
+
+const planTypos = (englishLetters, pinyinLetters) => {
+  const meaningKeys = listEnglishTypoKeys(englishLetters);
   const pinyinKeys = listPinyinTypoKeys(pinyinLetters);
   return {
     keys: [...meaningKeys, ...pinyinKeys],

@@ -24,7 +24,6 @@ export const COSTS = {
   unlisted: 14,
   alias: 9,
   singular: 6,
-  title: 10,
   personalName: 25,
   perOtherWord: 3,
   onlyInNote: 35,
@@ -48,8 +47,6 @@ const SMOOTHING_COUNT = 2;
 const COUNT_DISCOUNT = 0.7;
 // A main sense appears in at least this share of the translations of its word.
 const MAIN_SENSE_SHARE = 0.05;
-// Queries are lowercased, so a title such as "Miss" competes with the common word.
-const TITLE = /\b(Miss|Master|Count|Lord|Major)$/;
 const PERSONAL_NAME = /\((\w+ )?(sur)?name\)/;
 
 const UNUSUAL_LABEL =
@@ -108,7 +105,6 @@ export const computeMeaningCost = ({
   COSTS.laterClause * Math.log2(1 + clauseIndex) +
   DERIVATION_COSTS[derivation] +
   computeLabelCost(sense.labels) +
-  (TITLE.test(sense.text) ? COSTS.title : 0) +
   (PERSONAL_NAME.test(sense.text) ? COSTS.personalName : 0) +
   (sense.sensitive ? COSTS.sensitive : 0);
 

@@ -10,7 +10,7 @@ const NEEDED = wordsIn(`
   你好 您好 火锅 牛肉面 躺平 日 干 草 他妈的 傻逼 欧洲 西安 先 女儿 绿色 一下 一点儿 哪儿
   这儿 一会儿 语言 话 买 卖 垃圾 星期 熊猫 咖啡 筷子 厕所 洗手间 出租车 自行车 菜单 词典
   颜色 老鼠 麻辣 好吃 多少钱 晚安 没关系 不客气 头发 面条 里面 T恤 卡拉OK 画蛇添足
-  短裤 玻璃 眼镜 玉米 油`);
+  短裤 玻璃 眼镜 玉米 账单`);
 
 /** A few words for each level, in place of the downloaded HSK list. */
 export const TEST_HSK_WORDS = {

@@ -29,6 +29,8 @@ const NON_SENTENCES = [
   ['an English typo', 'chinise'],
   ['an English phrase', 'she made me'],
   ['an English phrase with a typo', 'she can dence'],
+  ['an English typo made of common syllables', 'tomate'],
+  ['pinyin with a number', 'wo you 3 ge haizi'],
   ['a spaced headword', 'xi shou jian'],
 ];
 

@@ -62,7 +62,7 @@ const FIRST_RESULTS = [
   ['an everyday phrase', 'How are you?', '你好吗'],
   ['an uncontracted question word', 'what is your name', '你叫什么名字'],
   ['a plural-only noun', 'shorts', '短裤'],
-  ['a meaning of our gloss', 'oil', '油'],
+  ['a meaning of our gloss', 'bill', '账单'],
   ['the older spelling of 什', '為甚麼', '为什么'],
   ['uppercase', 'NI HAO', '你好'],
   ['full-width forms', 'ｎｉ３ｈａｏ３', '你好'],
