@@ -117,7 +117,7 @@ const readByReadingCost = async (store, {pinyin, written, typed}) => {
 
 /**
  * Searches a normalized `query` without hanzi as pinyin, as English and as a headword.
- * Returns `{rows, hasPinyinMatch, hasExactPinyin, hasExactEnglish}`.
+ * Returns `{rows, hasPinyinMatch, hasExactPinyin, hasExactEnglish, isEnglishPrefix}`.
  */
 export const searchLatin = async (store, query) => {
   const typed = parseTypedPinyin(query);
@@ -133,11 +133,8 @@ export const searchLatin = async (store, query) => {
     ...chineseKeys.map(KEY.completions),
   ]);
 
-  const written = rankWrittenMatches(
-    query,
-    englishPlan.rankMatches(getPostings),
-    getPostings,
-  );
+  const english = englishPlan.rankMatches(getPostings);
+  const written = rankWrittenMatches(query, english, getPostings);
   const exact = rankPinyinMatches(getPostings(pinyinKey));
   const isOnlyEnglish =
     exact.length === 0 && written.exact[0]?.cost <= MAX_STRONG_ENGLISH_COST;
@@ -158,5 +155,6 @@ export const searchLatin = async (store, query) => {
     hasPinyinMatch,
     hasExactPinyin: exact.length > 0,
     hasExactEnglish: written.exact.length > 0,
+    isEnglishPrefix: english.hasCompletions && !typed?.hasTones,
   };
 };

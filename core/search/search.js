@@ -33,10 +33,10 @@ const searchWithOptionalErhua = async (store, query) => {
 
 /** Returns the result for `query` as a pinyin sentence, or null if its word `matches` are better. */
 const searchPinyinSentence = async (store, query, matches) => {
-  const {rows, hasExactEnglish, hasPinyinMatch} = matches;
+  const {rows, hasExactEnglish, isEnglishPrefix, hasPinyinMatch} = matches;
   // Spaced pinyin that matches only a name or a rare entry may be a sentence: "wo de" is not 沃德.
   const isWeakMatch = rows[0]?.kind !== 'word' && query.includes(' ');
-  if (hasExactEnglish || (hasPinyinMatch && !isWeakMatch)) {
+  if (hasExactEnglish || isEnglishPrefix || (hasPinyinMatch && !isWeakMatch)) {
     return null;
   }
   const maxCost = hasPinyinMatch

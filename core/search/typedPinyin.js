@@ -65,20 +65,26 @@ export const parseTypedPinyin = query => {
 
 const syllableCache = new Map();
 
+const createSyllable = part => {
+  const {letters, tone} = parseSyllable(part) ?? {
+    letters: part.toLowerCase().replace(/[^a-z]/g, ''),
+    tone: 0,
+  };
+  return {
+    letters: letters.replace(/v/g, 'u'),
+    hasUmlaut: letters.includes('v'),
+    isErhua: letters === ERHUA && tone > 0,
+    tone,
+  };
+};
+
 const toSyllable = part => {
-  if (!syllableCache.has(part)) {
-    const {letters, tone} = parseSyllable(part) ?? {
-      letters: part.toLowerCase().replace(/[^a-z]/g, ''),
-      tone: 0,
-    };
-    syllableCache.set(part, {
-      letters: letters.replace(/v/g, 'u'),
-      hasUmlaut: letters.includes('v'),
-      isErhua: letters === ERHUA && tone > 0,
-      tone,
-    });
+  let syllable = syllableCache.get(part);
+  if (!syllable) {
+    syllable = createSyllable(part);
+    syllableCache.set(part, syllable);
   }
-  return syllableCache.get(part);
+  return syllable;
 };
 
 /** A numbered reading in the terms of `parseTypedPinyin`. */

@@ -5,7 +5,7 @@ import {findBestPosting, listMeaningLookups} from './lookups.js';
 import {tokenizeEnglish, isContentWord, parsePhrase} from './phrase.js';
 
 // A derived form follows the best non-verb sense of the query as typed, when that
-// sense costs at most this much: "left" is 左边 before 离开.
+// sense costs at most this much: "left" is 左 before 离开.
 const MAX_OVERRIDING_COSTS = {
   plural: 35,
   pluralOnly: 70,
@@ -119,6 +119,7 @@ export const planEnglish = query => {
       meanings.length === 0 && completions.length === 0 && mentions.length > 0;
     const maxExactCost = isFinished ? MAX_ORDINARY_COST : Infinity;
     return {
+      hasCompletions: completions.length > 0,
       exact: meanings.filter(({cost}) => cost <= maxExactCost),
       partial: concatLists([
         meanings.filter(({cost}) => cost > maxExactCost),

@@ -31,6 +31,7 @@ const NON_SENTENCES = [
   ['an English phrase with a typo', 'she can dence'],
   ['an English typo made of common syllables', 'tomate'],
   ['pinyin with a number', 'wo you 3 ge haizi'],
+  ['an unfinished English word', 'machi'],
   ['a spaced headword', 'xi shou jian'],
 ];
 
