@@ -22,8 +22,8 @@ const openAccount = async user => {
   const stops = await Promise.all(accountTasks.map(start => start(user)));
   useSession.setState({user, isFirstRun: !user.onboarded});
 
-  const unsubscribe = tokenStore.subscribe(({tokens}) => {
-    if (tokens?.userId === user.id) {
+  const closeIfSignedOut = () => {
+    if (currentTokens()?.userId === user.id) {
       return;
     }
     unsubscribe();
@@ -33,7 +33,10 @@ const openAccount = async user => {
     queryClient.clear();
     hideToast();
     answerConfirm(false);
-  });
+  };
+  const unsubscribe = tokenStore.subscribe(closeIfSignedOut);
+  // The server may have rejected the session while `accountTasks` were starting.
+  closeIfSignedOut();
 };
 
 /**

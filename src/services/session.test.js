@@ -144,3 +144,13 @@ test('tokens that the iOS keychain kept across a reinstall are deleted', async (
   expect(getUserId()).toBeUndefined();
   expect(await tokenStorage.read()).toBeNull();
 });
+
+test('a session revoked while its account is opening is signed out', async () => {
+  stubExpiredAccessToken(() => UNAUTHORIZED);
+  const requestUser = async () => {
+    await http.get('/me').catch(() => {});
+  };
+  await restoreSession([requestUser]);
+  expect(getUserId()).toBeUndefined();
+  await restoreSession([]);
+});
