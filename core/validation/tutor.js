@@ -27,7 +27,7 @@ export const renameRequestSchema = z.object({title: titleSchema});
 export const messageRequestSchema = z
   .object({
     conversationId: idSchema.nullish(),
-    script: scriptSchema.default('simplified'),
+    script: scriptSchema.nullish(),
     about: createTextSchema(MAX_ABOUT_LENGTH).nullish(),
     messages: z
       .array(z.looseObject({role: z.string(), text: z.string()}))

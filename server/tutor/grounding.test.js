@@ -99,3 +99,11 @@ test('a prompt that overflows the context is retried with less history', async (
   const {text} = await askTutor(client, 'Why?', {conversationId});
   assert.equal(text, 'It fits.');
 });
+
+test("a request without a script uses the user's setting", async () => {
+  const otherClient = await server.signIn();
+  await otherClient.patch('/me/settings', {script: 'traditional'});
+  await askTutor(otherClient, 'Hello');
+  const [systemMessage] = model.requests.at(-1).messages;
+  assert.match(systemMessage.content, /in traditional characters/);
+});

@@ -1,6 +1,7 @@
 import {Dependencies, Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {DictionaryService} from '../dictionary/dictionary.service.js';
+import {SettingsService} from '../settings/settings.service.js';
 import {ignoreMissingPack} from './references.js';
 
 const SELECT_MOST_MISSED_CARDS = `
@@ -10,15 +11,18 @@ const SELECT_MOST_MISSED_CARDS = `
   LIMIT 8`;
 
 @Injectable()
-@Dependencies(DataSource, DictionaryService)
+@Dependencies(DataSource, DictionaryService, SettingsService)
 export class LearnerProfileService {
-  constructor(database, dictionary) {
+  constructor(database, dictionary, settings) {
     this.database = database;
     this.dictionary = dictionary;
+    this.settings = settings;
   }
 
   /** Returns all that the prompt states about `user`. */
-  async getProfile(user, script) {
+  async getProfile(user, requestedScript) {
+    const script =
+      requestedScript ?? (await this.settings.readSettings(user.id)).script;
     const cards = await this.database.query(SELECT_MOST_MISSED_CARDS, [
       user.id,
     ]);

@@ -119,7 +119,7 @@ const findEntries = async (dictionary, sentence) => {
   );
 };
 
-/** Lookups are synchronous, so only the start and end of a long text are used. */
+/** Keeps the start and end of a long text, which bounds the lookup time. */
 const createExcerpt = text =>
   text.length > 2 * EXCERPT_PART_LENGTH
     ? `${text.slice(0, EXCERPT_PART_LENGTH)}\n${text.slice(-EXCERPT_PART_LENGTH)}`
