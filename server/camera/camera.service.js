@@ -16,8 +16,17 @@ export const SCAN_LIMIT = {
   code: 'daily_limit',
   message: `You've used today's ${MAX_SCANS_PER_DAY} scans.`,
 };
+// Failed and aborted scans are refunded but still use the OCR process.
+export const ATTEMPT_LIMIT = {
+  name: 'camera-attempts',
+  max: 5 * MAX_SCANS_PER_DAY,
+  windowMs: DAY_MS,
+  code: 'daily_limit',
+  message: "That's too many tries for today.",
+};
 export const MAX_QUEUED_IMAGES = 8;
 const MODEL_TIMEOUT_MS = 10_000;
+const LAYOUT_WORKER_URL = new URL('layout/worker.js', import.meta.url);
 
 const createBusyError = () =>
   new ApiError(
@@ -49,6 +58,7 @@ export class CameraService {
   async scanImage(user, imageBuffer, signal) {
     const {remaining} = await this.limiter.consume(SCAN_LIMIT, user);
     try {
+      await this.limiter.consume(ATTEMPT_LIMIT, user);
       const scan = await this.createScan(user, imageBuffer, signal);
       return {...scan, remaining};
     } catch (error) {
@@ -84,7 +94,10 @@ export class CameraService {
     if (ocrQueue.pendingCount >= MAX_QUEUED_IMAGES) throw createBusyError();
     return ocrQueue(() => {
       throwIfDisconnected(signal);
-      return recognizeLines(imageBuffer, {ocr, dictionary});
+      return recognizeLines(imageBuffer, {
+        ocr,
+        layOutLines: boxes => dictionary.runTask(LAYOUT_WORKER_URL, boxes),
+      });
     });
   }
 }

@@ -10,6 +10,7 @@ import {startTestServer} from '../../test/support/server.js';
 import {waitUntil} from '../../test/support/waitUntil.js';
 import {RateLimiter} from '../limits/rateLimiter.js';
 import {
+  ATTEMPT_LIMIT,
   CameraService,
   MAX_QUEUED_IMAGES,
   SCAN_LIMIT,
@@ -146,6 +147,15 @@ test('enforces the daily limit under parallel requests', async () => {
     responses.map(({status}) => status).sort(),
     [200, 200, 429, 429],
   );
+});
+
+test('a refunded scan counts against ATTEMPT_LIMIT', async context => {
+  for (let count = 0; count < ATTEMPT_LIMIT.max - 1; count++) {
+    await limiter.consume(ATTEMPT_LIMIT, learner.user);
+  }
+  context.mock.method(ocr, 'recognizeBoxes', async () => null);
+  assert.equal((await postImage(blankImage)).status, 503);
+  assert.equal((await postImage(blankImage)).status, 429);
 });
 
 test('rejects a request without waiting when the OCR queue is full', async context => {

@@ -1,7 +1,6 @@
 import sharp from 'sharp';
 import {MAX_PHOTO_SIDE_PIXELS} from '../../core/validation/camera.js';
 import {ApiError, notAnImage} from '../common/index.js';
-import {layOutLines} from './layout/index.js';
 
 const createNoOcrError = () =>
   new ApiError(
@@ -37,11 +36,11 @@ const normalizeCoordinate = (coordinate, length) =>
  * `{source, text, price, outline}`. `outline` is the `[x, y]` corners of a rotated
  * rectangle, clockwise, as fractions of the upright image's width and height.
  */
-export const recognizeLines = async (imageBuffer, {ocr, dictionary}) => {
+export const recognizeLines = async (imageBuffer, {ocr, layOutLines}) => {
   const pixels = await decodeImage(imageBuffer);
   const boxes = await ocr?.recognizeBoxes(pixels);
   if (!boxes) throw createNoOcrError();
-  const lines = await layOutLines(boxes, dictionary);
+  const lines = await layOutLines(boxes);
   return lines.map(({corners, ...line}) => ({
     ...line,
     outline: corners.map(({x, y}) => [

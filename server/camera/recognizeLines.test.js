@@ -9,6 +9,7 @@ import {
   drawSign,
 } from '../../test/support/images.js';
 import {openTestDictionary} from '../../test/support/dictionary.js';
+import {layOutLines} from './layout/index.js';
 import {createOcrClient} from './ocr/createOcrClient.js';
 import {recognizeLines} from './recognizeLines.js';
 
@@ -16,11 +17,16 @@ const dictionary = await openTestDictionary();
 const ocr = createOcrClient(getPackagedModels);
 after(ocr.onApplicationShutdown);
 
+const dependencies = {
+  ocr,
+  layOutLines: boxes => layOutLines(boxes, dictionary),
+};
+
 const menuImage = await drawMenu();
-const menuLines = await recognizeLines(menuImage, {ocr, dictionary});
+const menuLines = await recognizeLines(menuImage, dependencies);
 
 const recognizeSources = async image => {
-  const lines = await recognizeLines(image, {ocr, dictionary});
+  const lines = await recognizeLines(image, dependencies);
   return lines.map(line => line.source);
 };
 
@@ -60,7 +66,7 @@ const FIRST_DISH_POINTS = {
 for (const [degrees, point] of Object.entries(FIRST_DISH_POINTS)) {
   test(`outlines follow an image that is rotated by ${degrees} degrees`, async () => {
     const image = await sharp(menuImage).rotate(Number(degrees)).toBuffer();
-    const [firstLine] = await recognizeLines(image, {ocr, dictionary});
+    const [firstLine] = await recognizeLines(image, dependencies);
     assert.ok(containsPoint(firstLine.outline, point));
   });
 }

@@ -1,4 +1,3 @@
-import {setImmediate} from 'node:timers/promises';
 import {phraseOf} from '../../core/phrases.js';
 import {MENU_GLOSSES} from './menuGlosses.js';
 import {translateWithModel} from './translateWithModel.js';
@@ -48,8 +47,6 @@ const applyMenuGloss = token => ({
 });
 
 const annotateLine = async (line, dictionary) => {
-  // SQLite lookups are synchronous, so yield to the event loop between lines.
-  await setImmediate();
   const [sentence] = await dictionary.annotate([line.text]);
   const tokens = mergeLiteralTokens(sentence.tokens);
   const glossedTokens = line.price ? tokens.map(applyMenuGloss) : tokens;

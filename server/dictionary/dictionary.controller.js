@@ -9,6 +9,7 @@ import {
   Post,
   Query,
   StreamableFile,
+  UseInterceptors,
 } from '@nestjs/common';
 import {summarizeWord} from '../../core/dictionary/word.js';
 import {
@@ -26,9 +27,11 @@ import {
   wordsSchema,
 } from '../../core/validation/search.js';
 import {ApiError} from '../common/index.js';
+import {UserQueueInterceptor} from '../limits/userQueue.interceptor.js';
 import {DictionaryService} from './dictionary.service.js';
 
 @Controller('dict')
+@UseInterceptors(new UserQueueInterceptor({concurrency: 1}))
 @Dependencies(DictionaryService)
 export class DictionaryController {
   constructor(dictionary) {

@@ -1,92 +1,105 @@
-import {readFileSync, statSync} from 'node:fs';
+import {statSync} from 'node:fs';
 import path from 'node:path';
-import {Dependencies, Injectable} from '@nestjs/common';
-import Database from 'better-sqlite3';
-import {openDictionary} from '../../core/dictionary/index.js';
-import {MANIFEST_FILE, packFileName} from '../../core/pack/format.js';
-import {connectSync} from '../../core/sql/index.js';
-import {ApiError, SETTINGS} from '../common/index.js';
+import {Dependencies, Injectable, Logger} from '@nestjs/common';
+import {Piscina} from 'piscina';
+import {MANIFEST_FILE} from '../../core/pack/format.js';
+import {ApiError, describeError, SETTINGS} from '../common/index.js';
 
-const noPack = () =>
+const LOOKUP_WORKER_URL = new URL('lookupWorker.js', import.meta.url);
+
+// Camera layout, or one user's lookups, can occupy only one of them.
+const MAX_THREAD_COUNT = 2;
+
+const createNoPackError = () =>
   new ApiError(
     503,
     'no_pack',
     'The dictionary is not ready yet. Try again in a few minutes.',
   );
 
-/** The Dictionary interface on whichever pack the manifest names at the moment. */
+/**
+ * The Dictionary interface on the pack that the manifest currently names. SQLite
+ * calls are synchronous, so they run on worker threads.
+ */
 @Injectable()
 @Dependencies(SETTINGS)
 export class DictionaryService {
+  logger = new Logger('Dictionary');
+
   constructor({packDir}) {
-    this.packDir = packDir;
-    this.opened = null;
+    this.manifestPath = path.resolve(packDir, MANIFEST_FILE);
+    this.pool = new Piscina({
+      filename: LOOKUP_WORKER_URL.href,
+      name: 'runTask',
+      minThreads: 1,
+      maxThreads: MAX_THREAD_COUNT,
+      idleTimeout: Infinity,
+      // The workers use no decorators, so they skip the server's loader.
+      execArgv: [],
+    });
+    this.pool.on('error', error => this.logger.error(describeError(error)));
   }
 
-  async info() {
-    return this.current().info();
+  info() {
+    return this.runLookup('info');
   }
 
-  async search(query) {
-    return this.current().search(query);
+  search(query) {
+    return this.runLookup('search', query);
   }
 
-  async entry(id) {
-    return this.current().entry(id);
+  entry(id) {
+    return this.runLookup('entry', id);
   }
 
-  async words(ids) {
-    return this.current().words(ids);
+  words(ids) {
+    return this.runLookup('words', ids);
   }
 
-  async annotate(texts) {
-    return this.current().annotate(texts);
+  annotate(texts) {
+    return this.runLookup('annotate', texts);
   }
 
-  async match(headwords) {
-    return this.current().match(headwords);
+  match(headwords) {
+    return this.runLookup('match', headwords);
   }
 
-  async studyWords(options) {
-    return this.current().studyWords(options);
+  studyWords(options) {
+    return this.runLookup('studyWords', options);
   }
 
-  async hskWords(level) {
-    return this.current().hskWords(level);
+  hskWords(level) {
+    return this.runLookup('hskWords', level);
   }
 
-  async getCharacter(character) {
-    return this.current().getCharacter(character);
+  getCharacter(character) {
+    return this.runLookup('getCharacter', character);
   }
 
-  async recognizeDrawing(strokes) {
-    return this.current().recognizeDrawing(strokes);
+  recognizeDrawing(strokes) {
+    return this.runLookup('recognizeDrawing', strokes);
   }
 
-  async audio(audioKey) {
-    return this.current().audio(audioKey);
+  audio(audioKey) {
+    return this.runLookup('audio', audioKey);
   }
 
-  current() {
-    const manifestFile = path.join(this.packDir, MANIFEST_FILE);
-    const manifest = statSync(manifestFile, {throwIfNoEntry: false});
-    if (!manifest) {
-      throw noPack();
+  runLookup(method, argument) {
+    return this.runTask(LOOKUP_WORKER_URL, {method, argument});
+  }
+
+  /** Calls `runTask({pack, input})` of the module at `workerUrl` on a worker thread. */
+  async runTask(workerUrl, input) {
+    const {manifestPath} = this;
+    const stats = statSync(manifestPath, {throwIfNoEntry: false});
+    if (!stats) {
+      throw createNoPackError();
     }
-    const stamp = `${manifest.ino}:${manifest.mtimeMs}`;
-    if (stamp !== this.opened?.stamp) {
-      const {version} = JSON.parse(readFileSync(manifestFile, 'utf8'));
-      const file = path.join(this.packDir, packFileName(version));
-      const connection = connectSync(new Database(file, {readonly: true}));
-      const previous = this.opened;
-      this.opened = {stamp, connection, dictionary: openDictionary(connection)};
-      // A lookup never waits for I/O, so those under way end within this turn.
-      setImmediate(() => previous?.connection.close());
-    }
-    return this.opened.dictionary;
+    const pack = {manifestPath, manifestKey: `${stats.ino}:${stats.mtimeMs}`};
+    return this.pool.run({pack, input}, {filename: workerUrl.href});
   }
 
-  async onApplicationShutdown() {
-    await this.opened?.connection.close();
+  onApplicationShutdown() {
+    return this.pool.close();
   }
 }
