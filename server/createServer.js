@@ -5,6 +5,7 @@ import helmet from 'helmet';
 import {AppModule} from './app.module.js';
 import {ErrorFilter} from './common/error.filter.js';
 import {createValidationPipe} from './common/validation.js';
+import {isSyncRequest} from './sync/pushBody.interceptor.js';
 
 const EXPOSED_HEADERS = [
   'Accept-Ranges',
@@ -21,7 +22,9 @@ const systemClock = {now: () => new Date()};
 const isJson = (_, response) =>
   /^application\/json/.test(response.get('Content-Type'));
 
-const isSyncPage = request => request.path === '/sync' && request.is('json');
+// PushBodyInterceptor parses the larger bodies of /sync.
+const usesDefaultParser = request =>
+  request.is('json') && !isSyncRequest(request);
 
 const uncachedByDefault = (_, response, next) => {
   response.set('Cache-Control', 'no-store');
@@ -51,8 +54,7 @@ export const createServer = async ({
     exposedHeaders: EXPOSED_HEADERS,
     maxAge: 86_400,
   });
-  app.useBodyParser('json', {limit: '4mb', type: isSyncPage});
-  app.useBodyParser('json', {limit: '1mb'});
+  app.useBodyParser('json', {limit: '1mb', type: usesDefaultParser});
   app.useGlobalPipes(createValidationPipe());
   app.useGlobalFilters(new ErrorFilter());
   // Longer than a proxy's usual minute, so that it never reuses a closing socket.

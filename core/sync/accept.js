@@ -1,6 +1,10 @@
+import {mapInBatches} from '../mapInBatches.js';
 import {studyDayOf} from '../progress/index.js';
 import {clampStamps, compareVersions, mergeVersions} from './merge.js';
 import {STAMPED_LISTS} from './records.js';
+
+/** The number of records that the server processes in one event loop turn. */
+export const RECORD_BATCH_SIZE = 1000;
 
 /** The calendar date at a time, `utcOffsetMinutes` east of Greenwich. */
 export const dateAtOffset = (time, utcOffsetMinutes) =>
@@ -51,23 +55,32 @@ const acceptLogs = async (account, logs) => {
 };
 
 const acceptDays = async (account, postedDays, loggedDates) => {
-  const dates = [...new Set([...valuesOf(postedDays, 'date'), ...loggedDates])];
-  const logs = await account.find('reviewLogs', 'localDate', dates);
-  const days = new Map(
-    [...postedDays, ...studyDaysOf(logs)].map(day => [day.date, day]),
-  );
-  await account.write('studyDays', [...days.values()]);
+  const daysByDate = new Map(postedDays.map(day => [day.date, day]));
+  const dates = [...new Set([...daysByDate.keys(), ...loggedDates])];
+  await mapInBatches(dates, RECORD_BATCH_SIZE, async batch => {
+    for (const day of await account.deriveStudyDays(batch)) {
+      daysByDate.set(day.date, day);
+    }
+    const days = batch.map(date => daysByDate.get(date));
+    await account.write('studyDays', days);
+  });
 };
 
 /**
- * Merges valid pushed lists into an account that nobody else is writing.
- * `account.find(list, field, values)` reads records, and `account.write(list,
- * records)` saves each under a new revision.
+ * Merges validated `lists` into a locked `account`. `account.find(list, field,
+ * values)` reads records, `account.write(list, records)` saves each under a new
+ * revision, and `account.deriveStudyDays(dates)` totals the logs of `dates`.
  */
 export const acceptChanges = async (account, lists, now) => {
   for (const list of STAMPED_LISTS) {
-    await acceptVersions(account, list, lists[list], now);
+    await mapInBatches(lists[list], RECORD_BATCH_SIZE, batch =>
+      acceptVersions(account, list, batch, now),
+    );
   }
-  const loggedDates = await acceptLogs(account, lists.reviewLogs);
+  const loggedDates = await mapInBatches(
+    lists.reviewLogs,
+    RECORD_BATCH_SIZE,
+    batch => acceptLogs(account, batch),
+  );
   await acceptDays(account, lists.studyDays, loggedDates);
 };

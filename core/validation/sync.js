@@ -5,12 +5,13 @@ import {
   DEFAULTS,
   emptyLists,
   LISTS,
+  RECORD_BATCH_SIZE,
   SNAPSHOT_LIMITS,
   snapshotOf,
   storable,
 } from '../sync/index.js';
 
-export const MAX_PUSHED_RECORDS = 20_000;
+export const MAX_PUSHED_RECORDS = 50_000;
 
 const text = max =>
   z
@@ -75,7 +76,10 @@ const RECORD_SCHEMAS = {
   }),
   reviewLogs: z
     .object({
-      id: name,
+      id: z.preprocess(
+        id => (Number.isSafeInteger(id) ? String(id) : id),
+        name,
+      ),
       entryId,
       grade: z.enum(GRADES),
       at: time,
@@ -99,10 +103,16 @@ const utcOffsetMinutes = z
   .int()
   .min(-16 * 60)
   .max(16 * 60);
-const records = z.array(z.unknown()).max(MAX_PUSHED_RECORDS).nullish();
+const records = z
+  .array(z.unknown())
+  .max(
+    MAX_PUSHED_RECORDS,
+    `Sync up to ${MAX_PUSHED_RECORDS} records of a list at a time.`,
+  )
+  .nullish();
 
-/** The envelope alone: `sortRecords` judges the rows one by one. */
-export const pushSchema = z.object({
+/** Validates the envelope only: `parseRecords` validates each record. */
+export const pushSchema = z.looseObject({
   ...Object.fromEntries(LISTS.map(list => [list, records])),
   utcOffsetMinutes: utcOffsetMinutes.optional(),
 });
@@ -124,21 +134,47 @@ const withoutBlanks = record =>
     Object.entries(record).filter(([, value]) => value != null),
   );
 
-/** Parts pushed rows into complete records and refusals, so a bad row costs only itself. */
-export const sortRecords = pushed => {
+// "Z" and "+00:00" are how clients write UTC, whatever their time zone.
+const NONZERO_UTC_OFFSET = /[+-](?!00:00)\d\d:\d\d$/;
+
+const completeRecord = (list, row, parsedRow) => {
+  const record = {...DEFAULTS[list], ...withoutBlanks(parsedRow)};
+  if (list === 'reviewLogs' && NONZERO_UTC_OFFSET.test(row.at)) {
+    record.localDate ??= row.at.slice(0, 10);
+  }
+  return record;
+};
+
+const formatIssue = ({path, message}) =>
+  `${path.join('.') || 'record'}: ${message}`;
+
+const rejectUnknownLists = pushed =>
+  Object.keys(pushed)
+    .filter(key => !LISTS.includes(key))
+    .filter(key => Array.isArray(pushed[key]) && pushed[key].length > 0)
+    .map(list => ({
+      list,
+      index: null,
+      message: `Unknown list: expected one of ${LISTS.join(', ')}`,
+    }));
+
+/**
+ * Splits `pushed` into `lists` of complete records and the `refused` rows. It awaits
+ * `yieldControl()` after every RECORD_BATCH_SIZE rows.
+ */
+export const parseRecords = async (pushed, yieldControl) => {
   const lists = emptyLists();
-  const refused = [];
+  const refused = rejectUnknownLists(pushed);
   for (const list of LISTS) {
-    pushed[list]?.forEach((row, index) => {
+    for (const [index, row] of (pushed[list] ?? []).entries()) {
       const {data, error} = RECORD_SCHEMAS[list].safeParse(row);
       if (error) {
-        const [{path, message}] = error.issues;
-        const field = path.join('.') || 'record';
-        refused.push({list, index, message: `${field}: ${message}`});
+        refused.push({list, index, message: formatIssue(error.issues[0])});
       } else {
-        lists[list].push({...DEFAULTS[list], ...withoutBlanks(data)});
+        lists[list].push(completeRecord(list, row, data));
       }
-    });
+      if ((index + 1) % RECORD_BATCH_SIZE === 0) await yieldControl?.();
+    }
   }
   return {lists, refused};
 };

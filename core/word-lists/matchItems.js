@@ -1,5 +1,5 @@
+import {mapInBatches} from '../mapInBatches.js';
 import {checkRowCount, isWithinLengthLimit} from './limits.js';
-import {mapInBatches} from './mapInBatches.js';
 import {narrowByNotes} from './narrow.js';
 
 const LOOKUP_BATCH_SIZE = 2000;

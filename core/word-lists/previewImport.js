@@ -1,9 +1,9 @@
+import {mapInBatches} from '../mapInBatches.js';
 import {phraseId} from '../pack/ids.js';
 import {phraseOf} from '../phrases.js';
 import {plainPinyin} from '../pinyin/index.js';
 import {hasHanzi} from '../segmentation/index.js';
 import {isWithinLengthLimit, WordListError} from './limits.js';
-import {mapInBatches} from './mapInBatches.js';
 import {matchItems} from './matchItems.js';
 import {parseWordList} from './parseWordList.js';
 

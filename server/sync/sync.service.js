@@ -1,8 +1,10 @@
+import {setImmediate} from 'node:timers/promises';
 import {Dependencies, Injectable} from '@nestjs/common';
 import {DataSource} from 'typeorm';
 import {acceptChanges, readPage} from '../../core/sync/index.js';
-import {sortRecords} from '../../core/validation/sync.js';
+import {parseRecords} from '../../core/validation/sync.js';
 import {CLOCK} from '../common/index.js';
+import {deriveStudyDays} from './deriveStudyDays.js';
 import {RECORD_TABLES} from './recordTables.js';
 import {SyncAccount} from './sync.entities.js';
 
@@ -24,6 +26,7 @@ const lockAccount = async (manager, userId, utcOffsetMinutes) => {
       values.length > 0
         ? RECORD_TABLES[list].find(manager, userId, field, values)
         : [],
+    deriveStudyDays: dates => deriveStudyDays(manager, userId, dates),
     write: async (list, records) => {
       const revised = records.map(record => ({
         ...record,
@@ -47,7 +50,7 @@ export class SyncService {
 
   /** Takes `{stars?, cards?, reviewLogs?, studyDays?, utcOffsetMinutes?}`. */
   async push(userId, {utcOffsetMinutes, ...pushed}) {
-    const {lists, refused} = sortRecords(pushed);
+    const {lists, refused} = await parseRecords(pushed, setImmediate);
     await this.database.transaction(async manager => {
       const account = await lockAccount(manager, userId, utcOffsetMinutes);
       await acceptChanges(account, lists, this.clock.now().getTime());

@@ -3,8 +3,9 @@ import {
   KEY_FIELDS,
   LISTS,
   readPage,
+  studyDaysOf,
 } from '../../../core/sync/index.js';
-import {sortRecords} from '../../../core/validation/sync.js';
+import {parseRecords} from '../../../core/validation/sync.js';
 
 const overTheWire = value => JSON.parse(JSON.stringify(value));
 
@@ -20,6 +21,8 @@ export const createMemoryApi = ({clock, pageSize}) => {
       rowsOf(list)
         .map(row => row.record)
         .filter(record => values.includes(record[field])),
+    deriveStudyDays: dates =>
+      studyDaysOf(account.find('reviewLogs', 'localDate', dates)),
     write: (list, records) => {
       for (const {details, ...record} of records) {
         tables[list].set(record[KEY_FIELDS[list]], {
@@ -37,7 +40,7 @@ export const createMemoryApi = ({clock, pageSize}) => {
 
   return {
     push: async changes => {
-      const {lists, refused} = sortRecords(overTheWire(changes));
+      const {lists, refused} = await parseRecords(overTheWire(changes));
       await acceptChanges(account, lists, clock.now());
       return {refused};
     },
