@@ -27,7 +27,7 @@ export class DictionaryService {
   logger = new Logger('Dictionary');
 
   constructor({packDir}) {
-    this.manifestPath = path.resolve(packDir, MANIFEST_FILE);
+    this.packDir = packDir;
     this.pool = new Piscina({
       filename: LOOKUP_WORKER_URL.href,
       name: 'runTask',
@@ -90,7 +90,7 @@ export class DictionaryService {
 
   /** Calls `runTask({pack, input})` of the module at `workerUrl` on a worker thread. */
   async runTask(workerUrl, input) {
-    const {manifestPath} = this;
+    const manifestPath = path.join(this.packDir, MANIFEST_FILE);
     const stats = statSync(manifestPath, {throwIfNoEntry: false});
     if (!stats) {
       throw createNoPackError();

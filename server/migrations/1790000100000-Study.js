@@ -2,6 +2,9 @@ const OWNED = `
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   revision bigint NOT NULL`;
 
+// `WHERE column IS NOT NULL` restricts an index to queries on that column. With
+// stale statistics PostgreSQL would otherwise serve primary key lookups from it,
+// reading all of the user's rows each time.
 export class Study1790000100000 {
   async up(queryRunner) {
     await queryRunner.query(`
@@ -20,7 +23,7 @@ export class Study1790000100000 {
         word json,
         PRIMARY KEY (user_id, entry_id)
       );
-      CREATE INDEX ON stars (user_id, revision);
+      CREATE INDEX ON stars (user_id, revision) WHERE revision IS NOT NULL;
 
       CREATE TABLE cards (
         ${OWNED},
@@ -37,7 +40,7 @@ export class Study1790000100000 {
         word json,
         PRIMARY KEY (user_id, entry_id)
       );
-      CREATE INDEX ON cards (user_id, revision);
+      CREATE INDEX ON cards (user_id, revision) WHERE revision IS NOT NULL;
       CREATE INDEX ON cards (user_id, interval_days) WHERE NOT deleted;
 
       CREATE TABLE review_logs (
@@ -57,8 +60,8 @@ export class Study1790000100000 {
         interval_after double precision,
         PRIMARY KEY (user_id, id)
       );
-      CREATE INDEX ON review_logs (user_id, revision);
-      CREATE INDEX ON review_logs (user_id, local_date);
+      CREATE INDEX ON review_logs (user_id, revision) WHERE revision IS NOT NULL;
+      CREATE INDEX ON review_logs (user_id, local_date) WHERE local_date IS NOT NULL;
 
       CREATE TABLE study_days (
         ${OWNED},
@@ -68,7 +71,7 @@ export class Study1790000100000 {
         correct_rate double precision NOT NULL,
         PRIMARY KEY (user_id, date)
       );
-      CREATE INDEX ON study_days (user_id, revision);
+      CREATE INDEX ON study_days (user_id, revision) WHERE revision IS NOT NULL;
     `);
   }
 

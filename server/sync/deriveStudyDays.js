@@ -1,9 +1,10 @@
 // The totals of `studyDayOf`, aggregated in PostgreSQL so that a push never loads
-// a date's logs, whose number is unbounded.
+// a date's logs, whose number is unbounded. BETWEEN bounds the index scan when
+// the planner applies ANY as a row filter.
 const SELECT_STUDY_DAYS = `
   WITH logs AS (
     SELECT local_date, id, kind, voids, grade, was_new FROM review_logs
-    WHERE user_id = $1 AND local_date = ANY($2)
+    WHERE user_id = $1 AND local_date = ANY($2) AND local_date BETWEEN $3 AND $4
   ), flagged_logs AS (
     SELECT *, kind <> 'void' AND (local_date, id) NOT IN (
       SELECT local_date, voids FROM logs WHERE kind = 'void'
@@ -19,5 +20,12 @@ const SELECT_STUDY_DAYS = `
   ORDER BY local_date`;
 
 /** Returns the study day of each of `dates` that has logs. */
-export const deriveStudyDays = async (manager, userId, dates) =>
-  dates.length > 0 ? manager.query(SELECT_STUDY_DAYS, [userId, dates]) : [];
+export const deriveStudyDays = (manager, userId, dates) => {
+  const sortedDates = dates.toSorted();
+  return manager.query(SELECT_STUDY_DAYS, [
+    userId,
+    dates,
+    sortedDates[0],
+    sortedDates.at(-1),
+  ]);
+};

@@ -42,10 +42,14 @@ const tableOf = ({options: {tableName, columns: allColumns}}) => {
   };
 
   return {
-    find: async (manager, owner, field, values) => {
-      const {name} = columns.find(column => column.field === field);
-      const sql = `${select} AND ${name} = ANY($2)`;
-      return (await manager.query(sql, [owner, values])).map(recordOf);
+    /** `keyField` is the list's primary key field. */
+    find: async (manager, owner, keyField, keys) => {
+      const {name, type} = columns.find(column => column.field === keyField);
+      // One index probe per key: `= ANY($2)` may filter all of the user's rows.
+      const sql = `
+        SELECT found.* FROM unnest($2::${type}[]) AS key,
+        LATERAL (${select} AND ${name} = key LIMIT 1) AS found`;
+      return (await manager.query(sql, [owner, keys])).map(recordOf);
     },
 
     readBetween: async (manager, owner, {after, to, limit}) => {
