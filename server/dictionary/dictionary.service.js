@@ -1,9 +1,9 @@
 import {statSync} from 'node:fs';
 import path from 'node:path';
-import {Dependencies, Injectable, Logger} from '@nestjs/common';
+import {Dependencies, Injectable} from '@nestjs/common';
 import {Piscina} from 'piscina';
 import {MANIFEST_FILE} from '../../core/pack/format.js';
-import {ApiError, describeError, SETTINGS} from '../common/index.js';
+import {ApiError, SETTINGS} from '../common/index.js';
 
 const LOOKUP_WORKER_URL = new URL('lookupWorker.js', import.meta.url);
 
@@ -24,10 +24,10 @@ const createNoPackError = () =>
 @Injectable()
 @Dependencies(SETTINGS)
 export class DictionaryService {
-  logger = new Logger('Dictionary');
-
   constructor({packDir}) {
     this.packDir = packDir;
+    // No 'error' listener: a worker that cannot load must stop the process, or
+    // its queued lookups would never settle.
     this.pool = new Piscina({
       filename: LOOKUP_WORKER_URL.href,
       name: 'runTask',
@@ -37,7 +37,6 @@ export class DictionaryService {
       // The workers use no decorators, so they skip the server's loader.
       execArgv: [],
     });
-    this.pool.on('error', error => this.logger.error(describeError(error)));
   }
 
   info() {
