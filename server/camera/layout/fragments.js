@@ -7,6 +7,8 @@ const MIN_GUTTER_TO_PITCH_RATIO = 2.2;
 const MAX_CROSS_OFFSET = 0.35;
 const MAX_OVERLAP = 0.4;
 const MAX_JOIN_OFFSET = 1.05;
+// From the center of a hanzi to its outermost stroke.
+const MAX_STROKE_OFFSET = 0.7;
 // Signs letter-space short words, as in "出    口".
 const MAX_SPACED_WORD_OFFSET = 4;
 
@@ -46,8 +48,17 @@ export const splitAtGutters = line => {
 const concatenateGlyphs = (first, second, isVertical) => {
   const lastGlyph = first.at(-1);
   const nextGlyph = second[0];
+  const offset = computeOffset(lastGlyph, nextGlyph, isVertical).main;
+  // A box that starts on the last stroke of a hanzi often recognizes it as "1".
+  const isStrokeOfHanzi =
+    isHanzi(lastGlyph) &&
+    !isHanzi(nextGlyph) &&
+    nextGlyph.isAtBoxStart &&
+    offset < MAX_STROKE_OFFSET;
+  if (isStrokeOfHanzi) return [...first, ...second.slice(1)];
+
   const minOffset = isHanzi(lastGlyph) && isHanzi(nextGlyph) ? 0.4 : 0.15;
-  if (computeOffset(lastGlyph, nextGlyph, isVertical).main > minOffset) {
+  if (offset > minOffset) {
     return [...first, ...second];
   }
   return lastGlyph.probability > nextGlyph.probability

@@ -1,8 +1,9 @@
 // A line is `{isVertical, glyphs}`. A glyph is one character,
-// `{text, probability, candidates, x, y, size}`: `x` and `y` are its center in
-// the deskewed image, and `size` is the thickness of its OCR box.
+// `{text, probability, candidates, x, y, size, isAtBoxStart}`: `x` and `y` are its
+// center in the deskewed image, and `size` is the thickness of its OCR box.
 import {
   computeAngle,
+  computeDistance,
   computeMedian,
   interpolatePoint,
   measureBox,
@@ -11,6 +12,8 @@ import {
 
 const FULL_TURN = 2 * Math.PI;
 const MAX_SIZE_RATIO = 1.6;
+// A whole character's center is further than this from its box's edge, in glyph sizes.
+const BOX_EDGE_MARGIN = 0.15;
 // Distances from the outer glyph centers to the outline, in glyph sizes.
 const OUTLINE_MAIN_MARGIN = 0.7;
 const OUTLINE_CROSS_MARGIN = 0.5;
@@ -60,6 +63,7 @@ const computeCenterLine = ({corners, isVertical}) => {
 
 export const convertBoxToLine = (box, skew) => {
   const {start, end, size} = computeCenterLine(box);
+  const boxLength = computeDistance(start, end);
   return {
     isVertical: box.isVertical,
     glyphs: box.glyphs.map(({position, candidates}) => ({
@@ -67,6 +71,7 @@ export const convertBoxToLine = (box, skew) => {
       ...rotatePoint(interpolatePoint(start, end, position), -skew),
       size,
       candidates,
+      isAtBoxStart: position * boxLength < BOX_EDGE_MARGIN * size,
     })),
   };
 };

@@ -60,6 +60,16 @@ test('splits a box that crosses the gutter between two dishes', async () => {
   ]);
 });
 
+test('drops a digit recognized from the edge of the preceding hanzi', async () => {
+  const priceBox = createBox('18元', 3);
+  priceBox.glyphs.unshift({
+    position: 0.02,
+    candidates: [{text: '1', probability: 0.75}],
+  });
+  const boxes = [createBox('牛肉面'), priceBox];
+  assert.deepEqual(await layOutSources(boxes), ['牛肉面 18元']);
+});
+
 test('does not parse the minutes of a time as a price', async () => {
   const boxes = [createBox('上午9:30'), createBox('下午5:30', 0, 2)];
   assert.deepEqual(await layOutSources(boxes), ['上午9:30', '下午5:30']);
