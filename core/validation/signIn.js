@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
+export const ACCESS_TOKEN_MINUTES = 15;
 
 const INVISIBLE = /\p{Cf}|\uFE0F/gu;
 const SEPARATORS = /[\s\p{Pd}−ー⁃()[\]【】.。·/]/gu;

@@ -2,10 +2,11 @@ import {subtle, timingSafeEqual} from 'node:crypto';
 import {Dependencies, Injectable} from '@nestjs/common';
 import {jwtVerify, SignJWT} from 'jose';
 import {MINUTE_MS} from '../../core/access/index.js';
+import {ACCESS_TOKEN_MINUTES} from '../../core/validation/signIn.js';
 import {CLOCK, SETTINGS} from '../common/index.js';
 import {createKeyedHash} from '../common/keyedHash.js';
 
-const ACCESS_TOKEN_MS = 15 * MINUTE_MS;
+const ACCESS_TOKEN_MS = ACCESS_TOKEN_MINUTES * MINUTE_MS;
 
 /** Both tokens are signed and name a session and its generation, so neither is stored. */
 @Injectable()

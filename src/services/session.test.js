@@ -1,5 +1,8 @@
+import {MINUTE_MS} from '../../core/access/index.js';
+import {ACCESS_TOKEN_MINUTES} from '../../core/validation/signIn.js';
 import {createSession, installFakeDevice} from '../../test/jest/fakeDevice.js';
 import {rejectWithNetworkError, stubApi} from '../../test/jest/stubApi.js';
+import {outside} from '../config/outside.js';
 import {createAccountStore} from '../store/accountStore.js';
 import {useSession} from '../store/session.js';
 import {deviceStorage} from './database/storage.js';
@@ -36,6 +39,25 @@ beforeEach(async () => {
 });
 
 describe('token refresh', () => {
+  const systemClock = outside.clock;
+  afterEach(() => {
+    outside.clock = systemClock;
+  });
+
+  test('an expired access token is refreshed without being sent', async () => {
+    const handleRequest = jest.fn(() => ({status: 200}));
+    stubApi({
+      '/auth/refresh': () => ({data: REFRESHED_SESSION}),
+      '/me': handleRequest,
+    });
+    outside.clock = {now: () => Date.now() + ACCESS_TOKEN_MINUTES * MINUTE_MS};
+    await http.get('/me');
+    const [[firstRequest]] = handleRequest.mock.calls;
+    expect(firstRequest.headers.Authorization).toBe(
+      `Bearer ${REFRESHED_SESSION.accessToken}`,
+    );
+  });
+
   test('parallel requests share one refresh', async () => {
     const api = stubExpiredAccessToken();
     await Promise.all([http.get('/me'), http.get('/me'), http.get('/me')]);

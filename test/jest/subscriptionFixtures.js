@@ -45,7 +45,10 @@ const setDeviceClock = dayOffset =>
   handIn({clock: {now: () => SERVER_TIME + dayOffset * DAY_MS}});
 
 export const stubEntitlement = entitlement =>
-  stubApi({'/me/entitlement': () => ({data: entitlement})});
+  stubApi({
+    '/auth/refresh': () => ({data: createSession('user', 1)}),
+    '/me/entitlement': () => ({data: entitlement}),
+  });
 
 /** Signs in on a new device, loads `entitlement`, then makes the API unreachable. */
 export const signInWithEntitlement = async (

@@ -1,7 +1,12 @@
 import axios from 'axios';
 import {outside} from '../../config/outside.js';
 import {ApiError} from './ApiError.js';
-import {currentTokens, forgetTokens, saveTokens} from './tokens.js';
+import {
+  currentTokens,
+  forgetTokens,
+  isRefreshDue,
+  saveTokens,
+} from './tokens.js';
 
 export {ApiError};
 
@@ -92,12 +97,16 @@ const withSession = async request => {
     return response;
   };
 
+  if (tokens && isRefreshDue(tokens)) {
+    await sharedRefresh(tokens);
+  }
+  const sentTokens = currentTokens();
   const response = await attempt();
   if (response.status !== 401) {
     return response;
   }
-  if (currentTokens() === tokens) {
-    await sharedRefresh(tokens);
+  if (currentTokens() === sentTokens) {
+    await sharedRefresh(sentTokens);
   }
   return attempt();
 };
