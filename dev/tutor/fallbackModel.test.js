@@ -70,6 +70,10 @@ test('a question without a topic is answered about the entry', async () => {
   );
 });
 
+test('a Latin-script lookup omits sensitive words', async () => {
+  assert.doesNotMatch(await generateLastReply(['B']), /It can offend/);
+});
+
 test('every grammar note has a supplement', () => {
   assert.deepEqual(
     new Set(Object.keys(NOTE_SUPPLEMENTS)),

@@ -84,12 +84,18 @@ const normalizeEnglish = text =>
     .replace(/\(.*?\)|[^a-z ]/g, '')
     .trim();
 
+/** Searches for `term`, omitting sensitive words, which the user did not ask about. */
+const searchWords = async (dictionary, term) => {
+  const {results} = await dictionary.search(term);
+  return results.filter(word => !word.sensitive);
+};
+
 export const composeSimilarWords = async ({dictionary, entries, strings}) => {
   const [entry] = entries;
   const [firstMeaning] = entry.gloss.split(/[;,]/);
-  const {results} = await dictionary.search(normalizeEnglish(firstMeaning));
+  const results = await searchWords(dictionary, normalizeEnglish(firstMeaning));
   const words = results
-    .filter(word => word.simplified !== entry.simplified && !word.sensitive)
+    .filter(word => word.simplified !== entry.simplified)
     .slice(0, MAX_SIMILAR_WORD_COUNT);
   if (words.length === 0)
     return [formatDefinition(entry), strings.noSimilarWords];
@@ -115,7 +121,7 @@ const searchEachWord = async (dictionary, text) => {
     .filter(term => !STOP_WORDS.has(term));
   const words = [];
   for (const term of terms.slice(0, MAX_SEARCHED_WORD_COUNT)) {
-    const {results} = await dictionary.search(term);
+    const results = await searchWords(dictionary, term);
     words.push(...results.slice(0, 1));
   }
   return words;
@@ -154,7 +160,7 @@ export const composeTranslation = async context => {
     ({english}) => normalizeEnglish(english) === normalizeEnglish(searchTerm),
   );
   if (phrase) return [strings.translation, formatQuote(phrase)];
-  const {results} = await dictionary.search(searchTerm);
+  const results = await searchWords(dictionary, searchTerm);
   if (results.length > 0) return composeSearchResults(context, results);
   const words = await searchEachWord(dictionary, searchTerm);
   if (words.length === 0) return [strings.help];
