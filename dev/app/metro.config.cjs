@@ -5,6 +5,11 @@ const root = path.resolve(__dirname, '../..');
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [root];
 config.resolver.assetExts.push('wasm');
+// Otherwise every pack, photo or model written to .data triggers Fast Refresh.
+config.resolver.blockList = [
+  config.resolver.blockList,
+  /[\\/]\.data[\\/]/,
+].flat();
 
 // The browser requests expo-sqlite's worker as /node_modules/..., which the dev
 // server would look up under this directory instead of the repository root.
