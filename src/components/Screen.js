@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useKeyboard} from '../services/keyboard.js';
 import {makeStyles, radius, size, useColors} from '../theme/index.js';
 import {FormScrollView} from './FormScrollView.js';
+import {useRaiseToast} from './useRaiseToast.js';
 
 /** Returns the bottom safe-area inset, or 0 if the tab bar or the keyboard covers it. */
 export const useBottomInset = () => {
@@ -46,7 +47,8 @@ export const ScrollBody = ({style, ...props}) => (
 /** The main actions, pinned under the scrolling content. */
 export const Footer = ({style, children}) => (
   <View
-    style={[useStyles().footer, {paddingBottom: 16 + useBottomInset()}, style]}>
+    style={[useStyles().footer, {paddingBottom: 16 + useBottomInset()}, style]}
+    onLayout={useRaiseToast()}>
     {children}
   </View>
 );

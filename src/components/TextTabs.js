@@ -45,6 +45,7 @@ const useStyles = makeStyles(colors => ({
   tab: {
     minHeight: size.target,
     minWidth: size.target,
+    alignItems: 'center',
     justifyContent: 'center',
     borderBottomWidth: 3,
     borderColor: 'transparent',

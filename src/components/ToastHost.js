@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {AccessibilityInfo, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useKeyboard} from '../services/keyboard.js';
-import {hideToast, useToast} from '../store/toast.js';
+import {hideToast, useToast, useToastClearance} from '../store/toast.js';
 import {beanCorners, makeStyles, shadow, size} from '../theme/index.js';
 import {Text} from './Text.js';
 import {Touchable} from './Touchable.js';
@@ -13,9 +13,13 @@ export const ToastHost = () => {
   const styles = useStyles();
   const toast = useToast(state => state.toast);
   const keyboardHeight = useKeyboard(state => state.height);
-  const bottom =
-    useSafeAreaInsets().bottom +
-    Math.max(ABOVE_BOTTOM_BARS, keyboardHeight + size.gap);
+  const clearanceHeight = useToastClearance(state => state.height);
+  const bottomInset = useSafeAreaInsets().bottom;
+  const bottom = Math.max(
+    bottomInset + ABOVE_BOTTOM_BARS,
+    bottomInset + keyboardHeight + size.gap,
+    clearanceHeight,
+  );
 
   useEffect(() => {
     if (!toast) {

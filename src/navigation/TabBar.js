@@ -1,9 +1,12 @@
+import {BottomTabBarHeightCallbackContext} from '@react-navigation/bottom-tabs';
+import {useContext} from 'react';
 import {View} from 'react-native';
 import {Icon, Text, Touchable} from '../components/index.js';
 import {beanCorners, makeStyles} from '../theme/index.js';
 
 export const TabBar = ({state, descriptors, navigation, insets}) => {
   const styles = useStyles();
+  const setTabBarHeight = useContext(BottomTabBarHeightCallbackContext);
 
   const handlePress = route => {
     navigation.emit({type: 'tabPress', target: route.key});
@@ -11,7 +14,10 @@ export const TabBar = ({state, descriptors, navigation, insets}) => {
   };
 
   return (
-    <View role="tablist" style={[styles.bar, {paddingBottom: insets.bottom}]}>
+    <View
+      role="tablist"
+      style={[styles.bar, {paddingBottom: insets.bottom}]}
+      onLayout={({nativeEvent}) => setTabBarHeight(nativeEvent.layout.height)}>
       {state.routes.map((route, index) => {
         const selected = index === state.index;
         const {icon} = descriptors[route.key].options;
