@@ -1,19 +1,20 @@
 import dayjs from 'dayjs';
 import {countOf} from '../../../core/countOf.js';
+import {formatTime} from '../../services/formatTime.js';
 
-const lastSyncOf = (syncedAt, now) => {
+const describeLastSync = (syncedAt, now) => {
   if (syncedAt === null) {
     return 'Not synced on this device yet';
   }
   const time = dayjs(syncedAt);
   const day = time.isSame(now, 'day') ? 'today' : time.format('[on] D MMM');
-  return `Last synced ${day} at ${time.format('HH:mm')}`;
+  return `Last synced ${day} at ${formatTime(time)}`;
 };
 
 /** The icon and the two lines that tell a learner whether their work is backed up. */
 export const describeSync = (status, now) => {
   const {waiting, refused, syncedAt, isSyncing, error} = status;
-  const lastSync = lastSyncOf(syncedAt, now);
+  const lastSync = describeLastSync(syncedAt, now);
   const pending = `${countOf(waiting, 'change')} waiting to sync`;
 
   if (error) {

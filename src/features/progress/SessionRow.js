@@ -1,15 +1,14 @@
-import dayjs from 'dayjs';
 import {StyleSheet, View} from 'react-native';
 import {countOf} from '../../../core/countOf.js';
 import {Row, Tag, Text} from '../../components/index.js';
+import {formatTime} from '../../services/formatTime.js';
 import {formatDay, formatDuration, formatPercent} from './formats.js';
 
 export const SessionRow = ({session, today}) => (
   <Row accessible testID="past-session" style={styles.row}>
     <View style={styles.texts}>
       <Text>
-        {formatDay(session.date, today)},{' '}
-        {dayjs(session.startedAt).format('HH:mm')}
+        {formatDay(session.date, today)}, {formatTime(session.startedAt)}
       </Text>
       <Text variant="small" color="muted">
         {[

@@ -9,6 +9,7 @@ import {
   Text,
   Touchable,
 } from '../../../components/index.js';
+import {formatTime} from '../../../services/formatTime.js';
 import {confirm} from '../../../store/confirm.js';
 import {useScript} from '../../../store/settings.js';
 import {showToast} from '../../../store/toast.js';
@@ -40,7 +41,7 @@ export const ScanRow = ({scan, onPress}) => {
         <Gloss word={word} variant="body" color="text" numberOfLines={1} />
         <Text variant="small" color="muted">
           {countOf(scan.lines.length, 'line')} ·{' '}
-          {dayjs(scan.createdAt).format('D MMM, h:mm a')}
+          {dayjs(scan.createdAt).format('D MMM')}, {formatTime(scan.createdAt)}
         </Text>
       </Touchable>
       <IconButton

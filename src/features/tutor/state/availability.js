@@ -1,17 +1,11 @@
-import dayjs from 'dayjs';
 import {useEffect, useReducer} from 'react';
 import {MESSAGES_PER_DAY} from '../../../../core/validation/tutor.js';
 import {now} from '../../../config/outside.js';
+import {formatResetTime} from '../../../services/formatResetTime.js';
 import {useOnline} from '../../../services/network.js';
 import {useTutorStore} from './conversations.js';
 
 const RESET_CHECK_INTERVAL_MS = 20_000;
-
-const formatResetTime = resetsAt => {
-  const roundedUp = dayjs(resetsAt).add(59, 'second');
-  const time = roundedUp.format('h:mm a');
-  return roundedUp.isSame(now(), 'day') ? `at ${time}` : `tomorrow at ${time}`;
-};
 
 export const useRemainingMessageCount = () => {
   const {remaining, resetsAt} = useTutorStore(state => state.status);
