@@ -127,7 +127,7 @@ test('opens the system settings when the permission is denied', async () => {
 
 test('requests a denied permission again when canAskAgain is true', async () => {
   const {requestPermission} = await renderCamera({status: 'denied'});
-  await pressButton('Ask me again');
+  await pressButton('Allow the camera');
   expect(requestPermission).toHaveBeenCalled();
 });
 

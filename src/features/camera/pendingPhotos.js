@@ -19,3 +19,13 @@ export const discardPhoto = uri => {
   removePendingPhoto(uri);
   outside.platform.deleteCachedFile(uri);
 };
+
+/** Updates the saved URIs, and drops the photos whose file no longer exists. */
+export const restorePendingPhotos = () => {
+  const {photos} = usePendingPhotos.getState();
+  if (photos.length === 0) return;
+  const restoredPhotos = photos
+    .map(photo => ({...photo, uri: outside.platform.findCachedFile(photo.uri)}))
+    .filter(photo => photo.uri !== null);
+  usePendingPhotos.setState({photos: restoredPhotos});
+};

@@ -1,4 +1,5 @@
 import {deleteCachedFile} from './deleteCachedFile.js';
+import {findCachedFile} from './findCachedFile.js';
 import {jpegFormPart} from './jpegFormPart.js';
 import {openDatabase} from './openDatabase.js';
 import {openSettings} from './openSettings.js';
@@ -9,6 +10,7 @@ import {tokenStorage} from './tokenStorage.js';
 
 export const browserPlatform = {
   deleteCachedFile,
+  findCachedFile,
   jpegFormPart,
   openDatabase,
   openSettings,

@@ -1,5 +1,6 @@
 import {openSqlite} from '../openSqlite.js';
 import {deleteCachedFile} from './deleteCachedFile.js';
+import {findCachedFile} from './findCachedFile.js';
 import {jpegFormPart} from './jpegFormPart.js';
 import {openSettings} from './openSettings.js';
 import {packFiles} from './packFiles.js';
@@ -9,6 +10,7 @@ import {tokenStorage} from './tokenStorage.js';
 
 export const nativePlatform = {
   deleteCachedFile,
+  findCachedFile,
   jpegFormPart,
   openDatabase: openSqlite,
   openSettings,

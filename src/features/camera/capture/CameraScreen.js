@@ -15,6 +15,25 @@ import {NoPreview} from './NoPreview.js';
 import {PendingPhotoCard} from './PendingPhotoCard.js';
 import {Viewfinder} from './Viewfinder.js';
 
+// On Android, `canAskAgain` stays true after one denial or an expired one-time grant.
+const PermissionDenied = ({canAskAgain, onRequest}) => (
+  <NoPreview
+    icon="videocam-off-outline"
+    fill="sun"
+    title="Camera access is off"
+    message="Cidou needs the camera to read signs, menus and handwriting.">
+    {canAskAgain && (
+      <Button title="Allow the camera" icon="camera" onPress={onRequest} />
+    )}
+    <Button
+      kind={canAskAgain ? 'secondary' : 'primary'}
+      title="Open Settings"
+      icon="settings-outline"
+      onPress={() => outside.platform.openSettings()}
+    />
+  </NoPreview>
+);
+
 const CameraPermissionGate = ({children}) => {
   const [permission, requestPermission, getPermission] = useCameraPermissions();
   // The user can change the permission in the system settings.
@@ -28,26 +47,10 @@ const CameraPermissionGate = ({children}) => {
   }
   if (permission.status === 'denied') {
     return (
-      <NoPreview
-        icon="videocam-off-outline"
-        fill="sun"
-        title="Camera access is off"
-        message="Cidou needs the camera to read signs, menus and handwriting. Allow it in Settings.">
-        <Button
-          title="Open Settings"
-          icon="settings-outline"
-          onPress={() => outside.platform.openSettings()}
-        />
-        {/* Android also reports an expired one-time permission as denied. */}
-        {permission.canAskAgain && (
-          <Button
-            kind="secondary"
-            title="Ask me again"
-            icon="camera-outline"
-            onPress={requestPermission}
-          />
-        )}
-      </NoPreview>
+      <PermissionDenied
+        canAskAgain={permission.canAskAgain}
+        onRequest={requestPermission}
+      />
     );
   }
   return (

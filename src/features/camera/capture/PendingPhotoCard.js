@@ -35,7 +35,7 @@ export const PendingPhotoCard = () => {
           accessibilityLabel="Your photo"
           cachePolicy="none"
           style={styles.thumbnail}
-          // The system can purge the cache directory between launches.
+          // Android can also purge the cache directory while the app runs.
           onError={() => discardPhoto(photo.uri)}
         />
         <View style={styles.texts}>

@@ -1,0 +1,2 @@
+// An object URL does not outlive its page.
+export const findCachedFile = () => null;
