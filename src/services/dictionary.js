@@ -25,3 +25,11 @@ export const useDictionaryQuery = (method, args = [], options = {}) => {
     ...options,
   });
 };
+
+/** Returns false once the dictionary is known to have no HSK levels. */
+export const useHasHskLevels = () => {
+  const {data: words} = useDictionaryQuery('studyWords', [
+    {hskLevel: 1, limit: 1},
+  ]);
+  return words?.length !== 0;
+};

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {hskTitle, ListRow} from '../../components/index.js';
 import {RowsCard} from '../../components/RowsCard.js';
+import {useHasHskLevels} from '../../services/dictionary.js';
 import {useSettings} from '../../store/settings.js';
 import {usePartners} from '../partners/index.js';
 import {SyncStatus} from '../phrasebook/index.js';
@@ -19,6 +20,7 @@ const LinkRow = ({route, title = route, ...props}) => {
 
 export const MeLinks = ({starCount}) => {
   const hskLevel = useSettings(state => state.studyHskLevel);
+  const hasHskLevels = useHasHskLevels();
   const access = useAccess();
   const {partners} = usePartners();
   return (
@@ -28,12 +30,14 @@ export const MeLinks = ({starCount}) => {
         route="Phrasebook"
         value={starCount?.toLocaleString('en-US')}
       />
-      <LinkRow
-        icon="library-outline"
-        route="WordLists"
-        title="Word lists"
-        value={hskLevel && hskTitle(hskLevel)}
-      />
+      {hasHskLevels && (
+        <LinkRow
+          icon="library-outline"
+          route="WordLists"
+          title="Word lists"
+          value={hskLevel && hskTitle(hskLevel)}
+        />
+      )}
       <LinkRow
         icon="people-outline"
         route="Partners"
