@@ -54,7 +54,6 @@ export const GoalChoice = ({goal, onChange}) => (
     </Row>
     <Notice
       icon="leaf-outline"
-      fill="mint"
       message={`Up to ${(goal * 30).toLocaleString('en')} new words a month`}
     />
   </>
@@ -63,5 +62,10 @@ export const GoalChoice = ({goal, onChange}) => (
 const styles = StyleSheet.create({
   stepper: {justifyContent: 'center', paddingVertical: 10},
   figure: {flexShrink: 1},
-  pace: {flexGrow: 1, minWidth: 62, alignItems: 'center', paddingHorizontal: 2},
+  pace: {
+    flexGrow: 1,
+    minWidth: '22%',
+    alignItems: 'center',
+    paddingHorizontal: 2,
+  },
 });

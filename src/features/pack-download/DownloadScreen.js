@@ -51,9 +51,9 @@ export const DownloadScreen = ({navigation}) => {
 };
 
 const styles = StyleSheet.create({
-  steps: {paddingHorizontal: size.gutter, paddingVertical: 12},
+  steps: {padding: size.gutter, paddingBottom: 12},
   content: {flexGrow: 1},
-  intro: {padding: size.gutter, paddingTop: 8, gap: 4},
+  intro: {padding: size.gutter, paddingTop: 8, gap: size.gap},
   sheet: {
     flexBasis: 'auto',
     flexShrink: 0,

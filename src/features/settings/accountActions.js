@@ -3,6 +3,7 @@ import {deleteUser} from '../../services/api/profile.js';
 import {endSession} from '../../services/session.js';
 import {flushSync} from '../../services/sync/index.js';
 import {confirm} from '../../store/confirm.js';
+import {showToast} from '../../store/toast.js';
 
 const createSignOutPrompt = unsyncedCount => {
   if (unsyncedCount === 0) {
@@ -40,5 +41,6 @@ export const deleteAccount = async () => {
   if (isConfirmed) {
     await deleteUser();
     await endSession({erase: true});
+    showToast('Your account has been deleted');
   }
 };

@@ -35,7 +35,12 @@ export const GroupTabs = ({groups, preview, selected, onSelect}) => {
 };
 
 const useStyles = makeStyles(colors => ({
-  tab: {flexGrow: 1, minWidth: 84},
-  tile: {padding: 6, borderWidth: 3, borderColor: 'transparent'},
+  tab: {flexGrow: 1, minWidth: 72},
+  tile: {
+    paddingHorizontal: 4,
+    paddingVertical: 6,
+    borderWidth: 3,
+    borderColor: 'transparent',
+  },
   selected: {borderColor: colors.text},
 }));

@@ -33,6 +33,7 @@ export const Summary = ({session}) => {
   const navigation = useNavigation();
   const {plan, standing} = useTodaysPlan();
   const summary = summaryOf(session);
+  const isComplete = session.finished === session.total;
   const cardsLeft = plan ? plan.dueCount + plan.newCount : 0;
   return (
     <TapGuard style={styles.summary}>
@@ -44,18 +45,22 @@ export const Summary = ({session}) => {
               color="onFill"
               variant="display"
               allowFontScaling={false}>
-              棒
+              {isComplete ? '棒' : '好'}
             </Text>
           </Tile>
           <Text role="heading" variant="title" bold center>
-            Session complete
+            {isComplete ? 'Session complete' : 'Progress saved'}
           </Text>
           <Text color="muted" center>
             {gainsOf(summary)}
           </Text>
         </View>
         <StatTiles>
-          <StatTile fill="cyan" value={summary.cardCount} title="Cards" />
+          <StatTile
+            fill="cyan"
+            value={summary.cardCount}
+            title={summary.cardCount === 1 ? 'Card' : 'Cards'}
+          />
           <StatTile
             fill="mint"
             value={formatPercent(summary.correctRate)}

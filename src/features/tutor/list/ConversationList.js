@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import dayjs from 'dayjs';
 import {useState} from 'react';
-import {FlatList, StyleSheet} from 'react-native';
+import {FlatList, StyleSheet, View} from 'react-native';
 import {
   Divider,
   Heading,
@@ -11,12 +11,15 @@ import {
   Touchable,
 } from '../../../components/index.js';
 import {now} from '../../../config/outside.js';
+import {formatTime} from '../../../services/formatTime.js';
 import {size} from '../../../theme/index.js';
 import {ConversationSheet} from '../ConversationSheet.js';
+import {GENERAL_STARTERS} from '../starterQuestions.js';
+import {Starters} from '../Starters.js';
 
 const formatTimestamp = time => {
   const day = dayjs(time);
-  if (day.isSame(now(), 'day')) return day.format('h:mm a');
+  if (day.isSame(now(), 'day')) return formatTime(day);
   if (day.add(1, 'day').isSame(now(), 'day')) return 'Yesterday';
   return day.format(day.isSame(now(), 'year') ? 'D MMM' : 'D MMM YYYY');
 };
@@ -48,7 +51,14 @@ const ConversationRow = ({conversation, onEdit}) => {
   );
 };
 
-export const ConversationList = ({conversations}) => {
+const Suggestions = ({onAsk}) => (
+  <View style={styles.suggestions}>
+    <Heading title="Try asking" twin="问一问" />
+    <Starters starters={GENERAL_STARTERS} onSelect={onAsk} />
+  </View>
+);
+
+export const ConversationList = ({conversations, onAsk}) => {
   const [selected, setSelected] = useState(null);
   return (
     <>
@@ -58,6 +68,7 @@ export const ConversationList = ({conversations}) => {
           <ConversationRow conversation={item} onEdit={setSelected} />
         )}
         ListHeaderComponent={<Heading title="Conversations" twin="对话" />}
+        ListFooterComponent={<Suggestions onAsk={onAsk} />}
         ItemSeparatorComponent={Divider}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -75,5 +86,6 @@ export const ConversationList = ({conversations}) => {
 
 const styles = StyleSheet.create({
   list: {padding: size.gutter, paddingTop: 24},
+  suggestions: {gap: size.gap, marginTop: size.gutter},
   texts: {flex: 1, gap: 2, paddingVertical: 12},
 });

@@ -40,7 +40,7 @@ const Conversations = ({onAsk}) => {
   );
 
   if (conversations?.length > 0) {
-    return <ConversationList conversations={conversations} />;
+    return <ConversationList conversations={conversations} onAsk={onAsk} />;
   }
   if (!isOnline) return <EmptyOfflineView />;
   if (conversations) {
