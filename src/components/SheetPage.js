@@ -8,7 +8,13 @@ import {useBottomInset} from './Screen.js';
  * phone, large text or the keyboard hides nothing. `grow` names the one that
  * takes spare height.
  */
-export const SheetPage = ({intro, grow = 'sheet', children, ...props}) => {
+export const SheetPage = ({
+  intro,
+  grow = 'sheet',
+  onSheetLayout,
+  children,
+  ...props
+}) => {
   const styles = useStyles();
   const paddingBottom = size.gap + useBottomInset();
   return (
@@ -24,7 +30,8 @@ export const SheetPage = ({intro, grow = 'sheet', children, ...props}) => {
           styles.sheet,
           grow === 'sheet' && styles.grown,
           {paddingBottom},
-        ]}>
+        ]}
+        onLayout={onSheetLayout}>
         {children}
       </View>
     </FormScrollView>

@@ -95,6 +95,7 @@ test('the next account sees no data of the previous one', async ({
   await device.signIn();
 
   await expect(page.getByText('Try a search')).toBeVisible();
+  await expect(page.getByTestId('recent-search')).toHaveCount(0);
   await searchField(page).fill('huoguo');
   await expect(resultRows(page).first()).toContainText('火锅');
   await expect(page.getByRole('img', {name: 'Starred'})).toHaveCount(0);

@@ -17,6 +17,7 @@ import {
 import {outside} from '../../config/outside.js';
 import {useNetwork} from '../../services/network.js';
 import {queryClient} from '../../services/queryClient.js';
+import {useToast} from '../../store/toast.js';
 import {cameraFeature} from './index.js';
 
 jest.mock('expo-camera', () => ({
@@ -67,7 +68,7 @@ const stubLines = lines => stubTranslation(() => ({data: {id: 'scan', lines}}));
 
 const renderCamera = async ({status = 'granted', daysLeft = 7} = {}) => {
   const getPermission = jest.fn();
-  const requestPermission = jest.fn();
+  const requestPermission = jest.fn(async () => ({granted: false}));
   const permission = {status, granted: status === 'granted', canAskAgain: true};
   useCameraPermissions.mockReturnValue([
     permission,
@@ -129,6 +130,12 @@ test('requests a denied permission again when canAskAgain is true', async () => 
   const {requestPermission} = await renderCamera({status: 'denied'});
   await pressButton('Allow the camera');
   expect(requestPermission).toHaveBeenCalled();
+});
+
+test('shows a toast when a repeated permission request is denied', async () => {
+  await renderCamera({status: 'denied'});
+  await pressButton('Allow the camera');
+  expect(useToast.getState().toast.message).toMatch(/Allow it in Settings/);
 });
 
 test('reads the permission again on return to the foreground', async () => {

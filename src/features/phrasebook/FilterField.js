@@ -16,7 +16,7 @@ export const FilterField = ({text, onChange}) => {
     <TextField
       ref={input}
       label="Filter the phrasebook"
-      placeholder="Hanzi, pinyin or English"
+      placeholder="汉字, pinyin, English"
       icon="search"
       fill="card"
       autoCapitalize="none"

@@ -3,6 +3,7 @@ import {StatusBar} from 'expo-status-bar';
 import {useRef, useState} from 'react';
 import {Screen} from '../../components/index.js';
 import {SheetPage} from '../../components/SheetPage.js';
+import {useRaiseToast} from '../../components/useRaiseToast.js';
 import {Brand} from './Brand.js';
 import {CodeForm} from './CodeForm.js';
 import {IdentifierForm} from './IdentifierForm.js';
@@ -10,6 +11,7 @@ import {IdentifierForm} from './IdentifierForm.js';
 export const WelcomeScreen = () => {
   const page = useRef(null);
   const isFocused = useIsFocused();
+  const handleSheetLayout = useRaiseToast();
   const [recipient, setRecipient] = useState(null);
   const [isCodeSent, setIsCodeSent] = useState(false);
 
@@ -28,7 +30,8 @@ export const WelcomeScreen = () => {
         ref={page}
         intro={<Brand />}
         grow="intro"
-        onLayout={handleLayout}>
+        onLayout={handleLayout}
+        onSheetLayout={handleSheetLayout}>
         {isCodeSent ? (
           <CodeForm recipient={recipient} onBack={() => setIsCodeSent(false)} />
         ) : (

@@ -10,6 +10,7 @@ import {
 } from '../../../components/index.js';
 import {outside} from '../../../config/outside.js';
 import {onForeground} from '../../../services/foreground.js';
+import {showToast} from '../../../store/toast.js';
 import {Gate} from '../../subscription/index.js';
 import {NoPreview} from './NoPreview.js';
 import {PendingPhotoCard} from './PendingPhotoCard.js';
@@ -39,6 +40,12 @@ const CameraPermissionGate = ({children}) => {
   // The user can change the permission in the system settings.
   useEffect(() => onForeground(getPermission), [getPermission]);
 
+  // The system can deny a repeated request without showing a prompt.
+  const handleRequestAgain = async () => {
+    const {granted} = await requestPermission();
+    if (!granted) showToast('The camera is still off. Allow it in Settings.');
+  };
+
   if (!permission) {
     return <LoadingView message="Starting the camera…" />;
   }
@@ -49,7 +56,7 @@ const CameraPermissionGate = ({children}) => {
     return (
       <PermissionDenied
         canAskAgain={permission.canAskAgain}
-        onRequest={requestPermission}
+        onRequest={handleRequestAgain}
       />
     );
   }

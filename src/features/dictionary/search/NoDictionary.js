@@ -1,10 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
+import {StyleSheet} from 'react-native';
 import {Button, ScrollBody, StateView} from '../../../components/index.js';
 
 export const NoDictionary = () => {
   const navigation = useNavigation();
   return (
-    <ScrollBody>
+    <ScrollBody style={styles.body}>
       <StateView
         icon="cloud-offline-outline"
         fill="sun"
@@ -19,3 +20,5 @@ export const NoDictionary = () => {
     </ScrollBody>
   );
 };
+
+const styles = StyleSheet.create({body: {padding: 0}});

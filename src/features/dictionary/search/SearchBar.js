@@ -8,7 +8,7 @@ export const SearchBar = ({search, shouldFocusOnClear, onFocus, children}) => (
     key={search.preset.key}
     ref={search.inputRef}
     label="Search the dictionary"
-    placeholder="Hanzi, pinyin or English"
+    placeholder="汉字, pinyin, English"
     icon="search"
     fill="card"
     defaultValue={search.preset.text}

@@ -16,6 +16,7 @@ import {size} from '../../../theme/index.js';
 import {ConversationSheet} from '../ConversationSheet.js';
 import {GENERAL_STARTERS} from '../starterQuestions.js';
 import {Starters} from '../Starters.js';
+import {useUnavailableNotice} from '../state/availability.js';
 
 const formatTimestamp = time => {
   const day = dayjs(time);
@@ -60,6 +61,7 @@ const Suggestions = ({onAsk}) => (
 
 export const ConversationList = ({conversations, onAsk}) => {
   const [selected, setSelected] = useState(null);
+  const canAsk = useUnavailableNotice() === null;
   return (
     <>
       <FlatList
@@ -68,7 +70,7 @@ export const ConversationList = ({conversations, onAsk}) => {
           <ConversationRow conversation={item} onEdit={setSelected} />
         )}
         ListHeaderComponent={<Heading title="Conversations" twin="对话" />}
-        ListFooterComponent={<Suggestions onAsk={onAsk} />}
+        ListFooterComponent={canAsk ? <Suggestions onAsk={onAsk} /> : null}
         ItemSeparatorComponent={Divider}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
