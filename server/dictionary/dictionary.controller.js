@@ -27,7 +27,7 @@ import {
   wordsSchema,
 } from '../../core/validation/search.js';
 import {ApiError} from '../common/index.js';
-import {UserQueueInterceptor} from '../limits/userQueue.interceptor.js';
+import {UserQueueInterceptor} from '../limits/userQueue.js';
 import {DictionaryService} from './dictionary.service.js';
 
 @Controller('dict')

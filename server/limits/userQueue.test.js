@@ -3,7 +3,7 @@ import {EventEmitter, once} from 'node:events';
 import {after, test} from 'node:test';
 import {startTestServer} from '../../test/support/server.js';
 import {DictionaryService} from '../dictionary/dictionary.service.js';
-import {MAX_QUEUED_REQUESTS} from './userQueue.interceptor.js';
+import {MAX_QUEUED_REQUESTS} from './userQueue.js';
 
 const server = await startTestServer();
 after(server.close);

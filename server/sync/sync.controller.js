@@ -12,7 +12,7 @@ import {
 import {pullSchema, pushSchema} from '../../core/validation/sync.js';
 import {CurrentUser} from '../common/index.js';
 import {RateLimiter} from '../limits/rateLimiter.js';
-import {UserQueueInterceptor} from '../limits/userQueue.interceptor.js';
+import {UserQueueInterceptor} from '../limits/userQueue.js';
 import {PushBodyInterceptor} from './pushBody.interceptor.js';
 import {SyncService} from './sync.service.js';
 

@@ -4,6 +4,7 @@ import {describeError, LANGUAGE_MODEL} from '../common/index.js';
 import {DictionaryService} from '../dictionary/dictionary.service.js';
 import {ModelError} from '../language-model/index.js';
 import {RateLimiter} from '../limits/rateLimiter.js';
+import {createUserQueue} from '../limits/userQueue.js';
 import {createTutorError} from './errors.js';
 import {createEventStream} from './eventStream.js';
 import {generateReply} from './generateReply.js';
@@ -29,6 +30,8 @@ const API_CODE_BY_MODEL_CODE = {
 export class TutorService {
   logger = new Logger('Tutor');
   activeTurns = new Set();
+  // A user's parallel turns would each hold a connection while awaiting the quota's row lock.
+  runQueued = createUserQueue({concurrency: 1});
 
   constructor(model, dictionary, turns, profiles, limiter) {
     this.model = model;
@@ -46,8 +49,9 @@ export class TutorService {
   /** An error is an HTTP status before the stream opens, and an event afterwards. */
   async sendReply(user, request, response) {
     if (!this.model) throw createTutorError('no_model');
-    const profile = await this.profiles.getProfile(user, request.script);
-    const turn = await this.turns.beginTurn(user, request);
+    const turn = await this.runQueued(user.id, () =>
+      this.prepareTurn(user, request),
+    );
     const stream = createEventStream(response, {
       conversationId: turn.conversation.id,
       conversation: turn.conversation,
@@ -55,11 +59,17 @@ export class TutorService {
     });
     const controller = new AbortController();
     const signal = AbortSignal.any([stream.signal, controller.signal]);
-    const completion = this.runTurn({...turn, profile, signal}, stream);
+    const completion = this.runTurn({...turn, signal}, stream);
     const activeTurn = {controller, completion};
     this.activeTurns.add(activeTurn);
     await completion.finally(() => this.activeTurns.delete(activeTurn));
     response.end();
+  }
+
+  async prepareTurn(user, request) {
+    const profile = await this.profiles.getProfile(user, request.script);
+    const turn = await this.turns.beginTurn(user, request);
+    return {...turn, profile};
   }
 
   /** Fails active replies while the database can still store and refund them. */
