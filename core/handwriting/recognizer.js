@@ -1,3 +1,4 @@
+import {MAX_STROKE_COUNT} from '../validation/characters.js';
 import {compareHistograms, compareStrokeSets} from './distances.js';
 import {decodeFeatures, extractFeatures} from './features.js';
 
@@ -39,33 +40,30 @@ const computeCost = (features, template) =>
 
 /**
  * Returns `recognizeDrawing(drawing)`, which resolves to candidate characters,
- * best first. Templates are read from the pack per stroke count, on first use.
+ * best first. The first call loads the templates, even for an empty `drawing`.
  */
 export const createRecognizer = connection => {
-  const templatesByStrokeCount = new Map();
+  const templatesByStrokeCount = [[]];
 
-  const loadTemplates = async drawnStrokeCount => {
-    const minCount = Math.max(drawnStrokeCount - MAX_EXTRA_STROKES, 1);
-    const maxCount = drawnStrokeCount + MAX_MISSING_STROKES;
-    const templates = [];
-    for (let count = minCount; count <= maxCount; count++) {
-      if (!templatesByStrokeCount.has(count)) {
-        templatesByStrokeCount.set(
-          count,
-          await readTemplates(connection, count),
-        );
-      }
-      templates.push(...templatesByStrokeCount.get(count));
+  // One query per stroke count, so that loading never blocks the thread for long.
+  const loadTemplates = async () => {
+    for (let count = 1; count <= MAX_STROKE_COUNT; count++) {
+      templatesByStrokeCount[count] ??= await readTemplates(connection, count);
     }
-    return templates;
   };
 
   return async drawing => {
+    await loadTemplates();
     if (drawing.length === 0) {
       return [];
     }
+    const minCount = Math.max(drawing.length - MAX_EXTRA_STROKES, 1);
+    const maxCount = drawing.length + MAX_MISSING_STROKES;
+    const templates = templatesByStrokeCount
+      .slice(minCount, maxCount + 1)
+      .flat();
     const features = extractFeatures(drawing);
-    return selectShortlist(features, await loadTemplates(drawing.length))
+    return selectShortlist(features, templates)
       .map(template => ({template, cost: computeCost(features, template)}))
       .sort((first, second) => first.cost - second.cost)
       .slice(0, CANDIDATE_COUNT)

@@ -1,4 +1,4 @@
-import {useEffect, useState} from 'react';
+import {memo, useEffect, useMemo, useState} from 'react';
 import {View} from 'react-native';
 import {Gesture, GestureDetector} from 'react-native-gesture-handler';
 import Animated, {
@@ -13,6 +13,8 @@ import {beanCorners, makeStyles, useColors} from '../../../theme/index.js';
 
 const AnimatedPath = Animated.createAnimatedComponent(Path);
 const LINE_WIDTH = 6;
+
+const FinishedStroke = memo(({stroke}) => <Path d={formatSvgPath(stroke)} />);
 
 /**
  * Draws `strokes`, and passes each new stroke to `onStrokeEnd` as `[x, y]` points.
@@ -38,20 +40,24 @@ export const DrawingCanvas = ({strokes, onStrokeEnd}) => {
     });
   }, [activeStroke, isDrawing, strokes]);
 
-  const gesture = Gesture.Pan()
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin(({x, y}) => {
-      isDrawing.set(true);
-      activeStroke.set([[x, y]]);
-    })
-    .onUpdate(({x, y}) => activeStroke.set([...activeStroke.get(), [x, y]]))
-    .onFinalize(() => {
-      if (isDrawing.get()) {
-        isDrawing.set(false);
-        scheduleOnRN(onStrokeEnd, activeStroke.get());
-      }
-    });
+  const gesture = useMemo(
+    () =>
+      Gesture.Pan()
+        .minDistance(0)
+        .maxPointers(1)
+        .onBegin(({x, y}) => {
+          isDrawing.set(true);
+          activeStroke.set([[x, y]]);
+        })
+        .onUpdate(({x, y}) => activeStroke.set([...activeStroke.get(), [x, y]]))
+        .onFinalize(() => {
+          if (isDrawing.get()) {
+            isDrawing.set(false);
+            scheduleOnRN(onStrokeEnd, activeStroke.get());
+          }
+        }),
+    [activeStroke, isDrawing, onStrokeEnd],
+  );
 
   return (
     <GestureDetector gesture={gesture}>
@@ -69,7 +75,9 @@ export const DrawingCanvas = ({strokes, onStrokeEnd}) => {
             strokeWidth={LINE_WIDTH}
             strokeLinecap="round"
             strokeLinejoin="round">
-            <Path d={strokes.map(formatSvgPath).join('')} />
+            {strokes.map((stroke, index) => (
+              <FinishedStroke key={index} stroke={stroke} />
+            ))}
             <AnimatedPath animatedProps={activePathProps} />
           </G>
         </Svg>

@@ -1,11 +1,11 @@
-import {useState} from 'react';
+import {useCallback, useState} from 'react';
 import {StyleSheet, View, useWindowDimensions} from 'react-native';
 import {resampleStroke} from '../../../../core/handwriting/index.js';
 import {
   MAX_POINTS_PER_STROKE,
   MAX_STROKE_COUNT,
 } from '../../../../core/validation/characters.js';
-import {IconButton, Text} from '../../../components/index.js';
+import {IconButton} from '../../../components/index.js';
 import {size} from '../../../theme/index.js';
 import {Candidates} from './Candidates.js';
 import {DrawingCanvas} from './DrawingCanvas.js';
@@ -13,31 +13,33 @@ import {DrawingCanvas} from './DrawingCanvas.js';
 const MAX_CANVAS_HEIGHT = 250;
 const WINDOW_HEIGHT_RATIO = 0.28;
 
+// Short coordinates keep the SVG path, the query key and the request small.
+const roundPoint = point => point.map(value => Math.round(value * 10) / 10);
+
 /** Takes the keyboard's position under the results, and calls `onSelect(character)`. */
 export const HandwritingPad = ({canBackspace, onSelect, onBackspace}) => {
   const {height} = useWindowDimensions();
   const [strokes, setStrokes] = useState([]);
   const isEmpty = strokes.length === 0;
 
-  const handleStrokeEnd = points => {
-    const stroke = resampleStroke(points, MAX_POINTS_PER_STROKE);
+  const handleStrokeEnd = useCallback(points => {
+    const stroke = resampleStroke(points, MAX_POINTS_PER_STROKE).map(
+      roundPoint,
+    );
     setStrokes(previous => [...previous, stroke].slice(0, MAX_STROKE_COUNT));
-  };
-  const handleSelect = character => {
-    setStrokes([]);
-    onSelect(character);
-  };
+  }, []);
+  const handleSelect = useCallback(
+    character => {
+      setStrokes([]);
+      onSelect(character);
+    },
+    [onSelect],
+  );
 
   return (
     <View testID="handwriting-pad">
       <View style={styles.candidates}>
-        {isEmpty ? (
-          <Text center variant="small" color="muted">
-            Draw a character, in any stroke order
-          </Text>
-        ) : (
-          <Candidates strokes={strokes} onSelect={handleSelect} />
-        )}
+        <Candidates strokes={strokes} onSelect={handleSelect} />
       </View>
       <View
         style={[
