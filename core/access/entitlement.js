@@ -1,11 +1,10 @@
+import {toIsoString} from '../toIsoString.js';
 import {DAY_MS} from './durations.js';
 
 export const PLANS = ['monthly', 'annual'];
 export const TRIAL_DAYS = 7;
 export const GRACE_DAYS = 7;
 const NOTICE_DAYS = 2;
-
-const iso = time => new Date(time).toISOString();
 
 /** When access stops, unless the store is heard from first. */
 export const accessEndOf = ({expiresAt, willRenew}) =>
@@ -33,7 +32,7 @@ export const trialCreditMs = (trialEndsAt, purchasedAt) =>
 const fromTrial = trialEndsAt => ({
   status: 'trial',
   plan: null,
-  expiresAt: trialEndsAt ? iso(trialEndsAt) : null,
+  expiresAt: trialEndsAt ? toIsoString(trialEndsAt) : null,
   willRenew: false,
   renewsAt: null,
 });
@@ -44,9 +43,11 @@ const fromSubscription = subscription => {
   return {
     status: refunded ? 'expired' : 'active',
     plan,
-    expiresAt: iso(+paidUntil + (refunded ? 0 : subscription.trialCreditMs)),
+    expiresAt: toIsoString(
+      +paidUntil + (refunded ? 0 : subscription.trialCreditMs),
+    ),
     willRenew,
-    renewsAt: willRenew ? iso(paidUntil) : null,
+    renewsAt: willRenew ? toIsoString(paidUntil) : null,
   };
 };
 

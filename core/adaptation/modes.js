@@ -1,7 +1,7 @@
 /** A card asks from the characters, from English, or from sound alone. */
-export const MODES = ['reading', 'recall', 'listening'];
+const MODES = ['reading', 'recall', 'listening'];
 
-export const SETTLED_INTERVAL_DAYS = 6;
+const SETTLED_INTERVAL_DAYS = 6;
 
 const FEWEST_ANSWERS = 5;
 const WEIGHTS = {reading: 4, recall: 1, listening: 1};

@@ -3,7 +3,6 @@ export {
   chunkIndexes,
   chunkSize,
   chunkStart,
-  packEtag,
   packId,
 } from './chunks.js';
 export {createDownloader} from './downloader.js';

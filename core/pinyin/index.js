@@ -10,7 +10,6 @@ export {
   ERHUA,
   LONGEST_SYLLABLE,
   SYLLABLES,
-  isSyllable,
   isValidReading,
   parseSyllable,
 } from './syllables.js';

@@ -2,7 +2,7 @@ import {KNOWN_INTERVAL_DAYS} from '../scheduler/schedule.js';
 
 export {KNOWN_INTERVAL_DAYS};
 
-export const LEVEL_THRESHOLDS = [150, 300, 600, 1200, 2500, 5000];
+const LEVEL_THRESHOLDS = [150, 300, 600, 1200, 2500, 5000];
 
 export const isKnownInterval = days => days >= KNOWN_INTERVAL_DAYS;
 

@@ -1,16 +1,15 @@
+import {toIsoString} from '../toIsoString.js';
 import {DAY_MS} from '../access/durations.js';
 
 export const GRADES = ['again', 'hard', 'good', 'easy'];
 export const KNOWN_INTERVAL_DAYS = 21;
 export const MAX_INTERVAL_DAYS = 36_500;
-export const MIN_EASE = 1.3;
+const MIN_EASE = 1.3;
 
 const STARTING_EASE = 2.5;
 const AGAIN_DAYS = 10 / (24 * 60);
 const HARD_FACTOR = 1.2;
 const EASY_BONUS = 1.3;
-
-const iso = time => new Date(time).toISOString();
 
 // Keeps 2.5 - 0.2 - 0.2 at 2.1 instead of 2.0999999999999996.
 const tidy = number => Number(number.toPrecision(12));
@@ -21,12 +20,12 @@ export const newCard = (word, now) => ({
   state: 'new',
   ease: STARTING_EASE,
   intervalDays: 0,
-  due: iso(now),
+  due: toIsoString(now),
   reps: 0,
   lapses: 0,
   suspended: false,
   deleted: false,
-  updatedAt: iso(now),
+  updatedAt: toIsoString(now),
   word,
 });
 
@@ -36,9 +35,9 @@ const reschedule = (card, now, {intervalDays: wanted, ...changes}) => {
     ...card,
     ...changes,
     intervalDays,
-    due: iso(now + Math.round(intervalDays * DAY_MS)),
+    due: toIsoString(now + Math.round(intervalDays * DAY_MS)),
     reps: card.reps + 1,
-    updatedAt: iso(now),
+    updatedAt: toIsoString(now),
   };
 };
 

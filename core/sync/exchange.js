@@ -1,7 +1,7 @@
 import {measureSkew} from './merge.js';
 import {emptyLists} from './records.js';
 
-export const PUSH_SIZE = 500;
+const PUSH_SIZE = 500;
 
 // A 400 counts only when it is our server's: a captive portal's has no `code`.
 const blamesTheBody = error =>

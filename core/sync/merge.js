@@ -1,7 +1,7 @@
+import {toIsoString} from '../toIsoString.js';
+
 /** How far ahead of the server a stamp may be, since no skew is measured exactly. */
 export const STAMP_TOLERANCE_MS = 60_000;
-
-const iso = time => new Date(time).toISOString();
 
 // After the stamp, a tie goes to the record that keeps more of the learner's work.
 const rankOf = record => [
@@ -38,12 +38,12 @@ export const mergeVersions = (held, incoming) => {
 
 /** A change always follows the version that it replaces, whatever the clock says. */
 export const nextStamp = (now, previous) =>
-  iso(previous ? Math.max(now, Date.parse(previous) + 1) : now);
+  toIsoString(previous ? Math.max(now, Date.parse(previous) + 1) : now);
 
 /** A stamp from the future would win over every change until then. */
 export const clampStamps = (record, now) => {
   const clamp = stamp =>
-    Date.parse(stamp) > now + STAMP_TOLERANCE_MS ? iso(now) : stamp;
+    Date.parse(stamp) > now + STAMP_TOLERANCE_MS ? toIsoString(now) : stamp;
   return {
     ...record,
     updatedAt: clamp(record.updatedAt),

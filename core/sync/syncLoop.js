@@ -1,4 +1,4 @@
-export const SYNC_DELAYS = {
+const SYNC_DELAYS = {
   afterChange: 500,
   whenIdle: 60_000,
   firstRetry: 2000,

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const LEVELS = ['beginner', 'intermediate', 'advanced'];
+const LEVELS = ['beginner', 'intermediate', 'advanced'];
 export const DAILY_GOAL = {least: 5, most: 50, usual: 10};
 
 const GOAL_MESSAGE = `Choose a daily goal from ${DAILY_GOAL.least} to ${DAILY_GOAL.most} new words.`;

@@ -9,7 +9,7 @@ export const MAX_TEXTS_PER_REQUEST = 200;
 export const MAX_ANNOTATED_LENGTH = 2000;
 const MAX_AUDIO_KEY_LENGTH = 8000;
 
-export const fitsInQuery = text =>
+const fitsInQuery = text =>
   text.length <= MAX_QUERY_LENGTH * 4 &&
   [...text.trim()].length <= MAX_QUERY_LENGTH;
 

@@ -1,7 +1,7 @@
 import {SNAPSHOT_LIMITS} from '../sync/snapshot.js';
 
-export const MAX_ROWS = 50_000;
-export const MAX_BYTES = 10 * 1024 * 1024;
+const MAX_ROWS = 50_000;
+const MAX_BYTES = 10 * 1024 * 1024;
 
 /** A list that can't be read. Its message says what to do about it. */
 export class WordListError extends Error {}

@@ -4,7 +4,7 @@ import {CONVERSATION, NOTE_SUPPLEMENTS} from './content.js';
 
 const EXAMPLES_PER_REPLY = 3;
 
-export const parseExample = line => {
+const parseExample = line => {
   const [, chinese, english] = line.match(/(\S+) (.*)/);
   return {chinese, english};
 };

@@ -5,6 +5,7 @@ import {
   syllableClipName,
   syllablesOf,
 } from '../../core/speech/index.js';
+import {bestOf} from '../collections.js';
 
 const NEUTRAL = 5;
 // A rising tone starts level at mid pitch, which is nearest to a neutral one.
@@ -29,9 +30,6 @@ const sharedLength = (first, second) => {
   const index = first.findIndex((letter, at) => letter !== second[at]);
   return index === -1 ? first.length : index;
 };
-
-const bestOf = (bases, score) =>
-  bases.reduce((best, base) => (score(base) > score(best) ? base : best));
 
 /** Two syllables whose start and end make one nobody recorded: bi + yang. */
 const halvesOf = (base, speaker) => {

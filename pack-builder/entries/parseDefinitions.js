@@ -18,7 +18,7 @@ const pointerOf = text => {
   return {kind, reference};
 };
 
-export const parseSense = definition => {
+const parseSense = definition => {
   const {text, labels} = extractLabels(definition);
   return {
     text,

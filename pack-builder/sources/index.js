@@ -2,7 +2,7 @@ import {readFileSync} from 'node:fs';
 import {downloadFiles} from './downloadFiles.js';
 import {fetchRecordings} from './fetchRecordings.js';
 
-export const PINNED = JSON.parse(
+const PINNED = JSON.parse(
   readFileSync(new URL('pinned.json', import.meta.url), 'utf8'),
 );
 

@@ -11,7 +11,7 @@ import {Checking} from './Checking.js';
 import {PlanActions} from './PlanActions.js';
 import {useAccess} from './state/store.js';
 import {StatusCard} from './StatusCard.js';
-import {useIsShortWindow} from './useIsShortWindow.js';
+import {useIsShortWindow} from '../../theme/useIsShortWindow.js';
 
 export const SubscriptionScreen = () => {
   const access = useAccess();

@@ -1,3 +1,4 @@
+import {toIsoString} from '../../../core/toIsoString.js';
 import {PLACEMENT_WORDS} from '../../../core/adaptation/index.js';
 import {standingLogs} from '../../../core/progress/index.js';
 import {recordOf} from './rows.js';
@@ -15,8 +16,6 @@ const AMONG = table => `json_each(?) CROSS JOIN ${table}
 
 const PLACEMENT_DAYS = 7;
 
-const iso = time => new Date(time).toISOString();
-
 /** What Review reads of one account's cards and stars. Times are in milliseconds. */
 export const cardReads = (connection, userId) => {
   const read = async (list, sql, params) =>
@@ -33,13 +32,17 @@ export const cardReads = (connection, userId) => {
     countDue: async until => {
       const {count} = await connection.get(
         `SELECT count(*) AS count FROM ${ACTIVE_CARDS} AND due <= ?`,
-        [userId, iso(until)],
+        [userId, toIsoString(until)],
       );
       return count;
     },
 
     due: (until, limit) =>
-      activeCards('AND due <= ? ORDER BY due LIMIT ?', iso(until), limit),
+      activeCards(
+        'AND due <= ? ORDER BY due LIMIT ?',
+        toIsoString(until),
+        limit,
+      ),
 
     nextDue: async () =>
       (await activeCards('ORDER BY due LIMIT 1'))[0]?.due ?? null,
@@ -52,7 +55,7 @@ export const cardReads = (connection, userId) => {
          WHERE user_id = ? AND stars.deleted = 0
            AND NOT cards.deleted AND NOT suspended AND cards.word IS NOT NULL
          ORDER BY min(due, ?), random() LIMIT ?`,
-        [userId, iso(until), limit],
+        [userId, toIsoString(until), limit],
       ),
 
     /** The next due of the cards that have been passed at least once. */

@@ -6,8 +6,6 @@ import {deviceDatabase} from '../database/index.js';
 import {queryClient} from '../queryClient.js';
 import {openStudyStore} from './studyStore.js';
 
-export {recordOf} from './rows.js';
-
 const listeners = new Set();
 let store = null;
 

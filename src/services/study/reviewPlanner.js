@@ -11,7 +11,7 @@ import {cardReads} from './cardReads.js';
 import {progressReads} from './progressReads.js';
 
 // A long backlog is easier to face as several sessions that each end.
-export const SESSION_LIMIT = 100;
+const SESSION_LIMIT = 100;
 const PRACTICE_SIZE = 20;
 
 /**

@@ -10,7 +10,8 @@ import {
   Tile,
 } from '../../../components/index.js';
 import {useIsConcealed} from '../../../store/settings.js';
-import {Headword, useIsShortWindow} from './Headword.js';
+import {useIsShortWindow} from '../../../theme/useIsShortWindow.js';
+import {Headword} from './Headword.js';
 import {Meaning} from './Meaning.js';
 
 const LONG_PINYIN = 20;

@@ -1,5 +1,5 @@
-import {useWindowDimensions} from 'react-native';
 import {Hanzi} from '../../../components/index.js';
+import {useIsShortWindow} from '../../../theme/useIsShortWindow.js';
 
 const SIZES_BY_LENGTH = [
   {upTo: 2, size: 80},
@@ -7,10 +7,6 @@ const SIZES_BY_LENGTH = [
   {upTo: 8, size: 38},
   {upTo: Infinity, size: 28},
 ];
-const SHORT_WINDOW_HEIGHT = 700;
-
-export const useIsShortWindow = () =>
-  useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 
 /** A card's word, as large as its length allows. */
 export const Headword = ({word}) => {

@@ -1,7 +1,7 @@
 import {SheetPage} from '../../../components/SheetPage.js';
 import {Benefits} from '../Benefits.js';
 import {GatePage} from '../GatePage.js';
-import {useIsShortWindow} from '../useIsShortWindow.js';
+import {useIsShortWindow} from '../../../theme/useIsShortWindow.js';
 import {Offer} from './Offer.js';
 import {Pitch} from './Pitch.js';
 
