@@ -24,18 +24,23 @@ export const ContentWarning = ({what = 'This entry', onShow, style}) => {
             {what} may be vulgar or offensive.
           </Text>
         </View>
+      </Row>
+      <Row>
+        <View style={styles.blurredLines}>
+          {BLURRED_LINE_WIDTHS.map(width => (
+            <View key={width} style={[styles.blurredLine, {width}]} />
+          ))}
+        </View>
         <Button kind="link" title="Show" onPress={onShow} />
       </Row>
-      {BLURRED_LINE_WIDTHS.map(width => (
-        <View key={width} style={[styles.blurredLine, {width}]} />
-      ))}
     </Tile>
   );
 };
 
 const useStyles = makeStyles(colors => ({
-  warning: {alignSelf: 'stretch', gap: 16, paddingBottom: 22},
+  warning: {alignSelf: 'stretch', gap: 6, paddingBottom: 8},
   texts: {flex: 1},
+  blurredLines: {flex: 1, gap: 16},
   blurredLine: {
     height: 4,
     marginLeft: 6,

@@ -69,12 +69,14 @@ export const PhotoEditor = ({user}) => {
       </Row>
       {selectionError && <SelectionError error={selectionError} />}
       {uploadError && (
-        <Notice
-          error
-          fill="card"
-          message={`Your photo wasn't changed. ${uploadError.message}`}>
-          <Button kind="link" title="Retry" onPress={retryUpload} />
-        </Notice>
+        <>
+          <Notice
+            error
+            fill="card"
+            message={`Your photo wasn't changed. ${uploadError.message}`}
+          />
+          <Button icon="refresh" title="Retry" onPress={retryUpload} />
+        </>
       )}
     </>
   );
