@@ -34,7 +34,7 @@ export const gatherSources = async options => {
   return {hasTexts, hasRecordings};
 };
 
-const build = async ({hasTexts, hasRecordings}, directories, log) => {
+const buildDevPack = async ({hasTexts, hasRecordings}, directories, log) => {
   log('Building the dictionary pack');
   // Loaded only now: the builder's tables would slow down every start.
   const {recordedVoice} = await import('../pack-builder/audio/index.js');
@@ -87,7 +87,7 @@ export const ensureDevPack = async ({
   await buildIfStale({
     directory,
     inputs: JSON.stringify({...available, builder: builderFingerprint()}),
-    build: () => build(available, directories, log),
+    build: () => buildDevPack(available, directories, log),
   });
   return directory;
 };

@@ -78,7 +78,7 @@ export const readEntry = async (store, id) => {
   );
   const measureWords = JSON.parse(row.measureWords ?? '[]');
   const containing = await containingRanks(store, row);
-  const rows = await store.rows([
+  const rows = await store.readRowsByRank([
     ...measureWords,
     ...containing,
     ...examples.flatMap(({tokens}) => tokens.filter(Number.isInteger)),

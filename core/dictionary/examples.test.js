@@ -11,9 +11,9 @@ const selectParts = (headword, words, sensitiveWord) => {
     kind: 'word',
     sensitive: simplified === sensitiveWord,
   }));
-  const lookup = spelling =>
+  const findEntries = spelling =>
     entries.filter(entry => entry.simplified === spelling);
-  return selectExampleParts({simplified: headword}, lookup).map(
+  return selectExampleParts({simplified: headword}, findEntries).map(
     entry => entry.simplified,
   );
 };

@@ -52,7 +52,7 @@ export const createStore = connection => {
   };
 
   /** A map from rank to row. */
-  const rows = async ranks => {
+  const readRowsByRank = async ranks => {
     const rowsByRank = new Map();
     for (const row of await readRowsByValue(ROWS_BY_RANK, ranks)) {
       rowsByRank.set(row.frequencyRank, row);
@@ -67,7 +67,7 @@ export const createStore = connection => {
     );
     const getPostings = await postings(keys);
     const lists = keys.map(key => getPostings(key));
-    const found = await rows(firstRanks(lists, Infinity));
+    const found = await readRowsByRank(firstRanks(lists, Infinity));
     return new Map(
       spellings
         .map((spelling, index) => [
@@ -97,7 +97,7 @@ export const createStore = connection => {
 
   return {
     postings,
-    rows,
+    readRowsByRank,
     spelled,
     createLookup,
     rowsWithIds: ids => readRowsByValue(ROWS_BY_ID, ids),

@@ -51,7 +51,7 @@ const searchMixed = async (store, typed, lookup) => {
     [...keys, ...leadingHanzi.map(KEY.spelling)].map(KEY.completions),
   ];
   const getPostings = await store.postings(tiers.flat());
-  const rows = await store.rows(
+  const rows = await store.readRowsByRank(
     firstRanks(
       tiers.flat().map(key => getPostings(key)),
       Infinity,

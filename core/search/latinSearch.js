@@ -95,7 +95,7 @@ const readByReadingCost = async (store, {pinyin, written, typed}) => {
   if (!typed.isBare) {
     pinyin.exact.concat(written.exact).forEach(({rank}) => ranks.add(rank));
   }
-  const rowsByRank = await store.rows([...ranks]);
+  const rowsByRank = await store.readRowsByRank([...ranks]);
   const hasRow = ({rank}) => rowsByRank.has(rank);
   const lists = orderMatches(
     {

@@ -14,7 +14,7 @@ export const firstRanks = (lists, limit = MAX_RESULTS) => {
 /** The rows of the first distinct postings, in their order. */
 export const firstRows = async (store, lists, limit) => {
   const ranks = firstRanks(lists, limit);
-  const rows = await store.rows(ranks);
+  const rows = await store.readRowsByRank(ranks);
   return ranks.map(rank => rows.get(rank));
 };
 

@@ -101,7 +101,7 @@ export const decodePinyinClauses = async (store, clauses) => {
     ]),
   );
   const ranks = firstRanks(homophonesByKey.values(), Infinity);
-  const rowsByRank = await store.rows(ranks);
+  const rowsByRank = await store.readRowsByRank(ranks);
   const getBigramCost = createBigramModel(
     await store.postings([BOUNDARY_RANK, ...ranks].map(KEY.successors)),
   );

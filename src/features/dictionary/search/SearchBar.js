@@ -27,7 +27,7 @@ export const SearchBar = ({search, shouldFocusOnClear, onFocus, children}) => (
         label="Clear search"
         fill={null}
         color="muted"
-        onPress={() => search.clear({focus: shouldFocusOnClear})}
+        onPress={() => search.clearText({focus: shouldFocusOnClear})}
       />
     )}
     {children}

@@ -14,7 +14,7 @@ export const useSearchText = () => {
     setPreset(({key}) => ({text: newText, key: key + 1, focus}));
   };
 
-  const clear = ({focus}) => {
+  const clearText = ({focus}) => {
     if (preset.text !== '') {
       replace('', {focus});
       return;
@@ -27,5 +27,5 @@ export const useSearchText = () => {
     }
   };
 
-  return {text, setText, replace, clear, preset, inputRef};
+  return {text, setText, replace, clearText, preset, inputRef};
 };
