@@ -1,10 +1,8 @@
 import assert from 'node:assert/strict';
-import {after, describe, test} from 'node:test';
-import Database from 'better-sqlite3';
+import {describe, test} from 'node:test';
 import fc from 'fast-check';
-import {openDictionary} from '../../core/dictionary/index.js';
-import {connectSync} from '../../core/sql/index.js';
 import {createRandom} from '../../dev/createRandom.js';
+import {openTestDictionary} from '../support/dictionary.js';
 import {
   distortDrawing,
   joinTwoStrokes,
@@ -12,13 +10,9 @@ import {
   removeStroke,
   splitStroke,
 } from '../support/drawings.js';
-import {buildTestPack} from '../support/pack.js';
 
 const SEED = 20_270_109;
-const {file} = await buildTestPack();
-const connection = connectSync(new Database(file, {readonly: true}));
-const dictionary = openDictionary(connection);
-after(() => connection.close());
+const dictionary = await openTestDictionary();
 
 describe('getCharacter', () => {
   for (const [character, expectedCount] of Object.entries({
